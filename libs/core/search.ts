@@ -1,0 +1,54 @@
+import { PRAYERS } from '../common/content';
+import type { Prayer } from '../common/types';
+import { memoizeByKey } from './memoize';
+
+const APOSTROPHES = /['`´‘’ʼ]/g;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+/** Whitespace, and the punctuation of ASCII, Latin-1 and General Punctuation. */
+const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f]+/;
+
+function tokenizeText(text: string): string[] {
+  return text
+    .replace(APOSTROPHES, '')
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS, '')
+    .toLowerCase()
+    .replaceAll('æ', 'ae')
+    .replaceAll('œ', 'oe')
+    .split(SEPARATORS)
+    .filter(token => token !== '')
+    .map(token => (token === 'st' ? 'saint' : token));
+}
+
+/** Indexes both synonyms, so that a prefix of either one matches. */
+const getIndexTokens = memoizeByKey((name: string) =>
+  tokenizeText(name).flatMap(token =>
+    token === 'spirit' || token === 'ghost' ? ['spirit', 'ghost'] : [token],
+  ),
+);
+
+function matchesAllTokens(names: string[], queryTokens: string[]): boolean {
+  const indexTokens = names.flatMap(getIndexTokens);
+  return queryTokens.every(queryToken =>
+    indexTokens.some(indexToken => indexToken.startsWith(queryToken)),
+  );
+}
+
+export function isBlankQuery(query: string): boolean {
+  return tokenizeText(query).length === 0;
+}
+
+/**
+ * Returns the prayers in which every word of `query` is a prefix of a word in
+ * the title or aliases. Title matches come first.
+ */
+export function searchPrayers(query: string): Prayer[] {
+  const queryTokens = tokenizeText(query);
+  const titleMatches = PRAYERS.filter(({ title }) =>
+    matchesAllTokens([title], queryTokens),
+  );
+  const allMatches = PRAYERS.filter(({ title, aliases }) =>
+    matchesAllTokens([title, ...aliases], queryTokens),
+  );
+  return [...new Set([...titleMatches, ...allMatches])];
+}

@@ -1,0 +1,33 @@
+import { DECADE_COUNT } from './beads';
+import { CLOSING_DECADE, OPENING_DECADE, type Step } from './steps';
+
+export function getDecadeCaption(decade: number): string {
+  switch (decade) {
+    case OPENING_DECADE:
+      return 'Opening';
+    case CLOSING_DECADE:
+      return 'Closing';
+    default:
+      return 'Decade';
+  }
+}
+
+export function getCountCaption(decade: number): string {
+  return decade === CLOSING_DECADE ? 'Prayer' : 'Hail Mary';
+}
+
+/** Returns "Opening", "Closing" or, for example, "Decade 3 of 5". */
+export function formatDecade({ decade, mystery }: Step): string {
+  const caption = getDecadeCaption(decade);
+  return mystery ? `${caption} ${decade} of ${DECADE_COUNT}` : caption;
+}
+
+export function formatCount({ count, countTotal }: Step): string {
+  return `${count} of ${countTotal}`;
+}
+
+/** Returns, for example, "Decade 3 of 5, Hail Mary 6 of 10". */
+export function formatPosition(step: Step): string {
+  const countSuffix = step.kind === 'hailMary' ? ` ${formatCount(step)}` : '';
+  return `${formatDecade(step)}, ${step.title}${countSuffix}`;
+}
