@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">RosaAurea</string>
+    <string name="app_name">Rosa Aurea</string>
 </resources>
