@@ -52,7 +52,6 @@ export interface Prayer {
   text: string;
   /** Present when `text` is Scripture. */
   reference?: string;
-  isExcerpt?: boolean;
 }
 
 export interface RosarySession {

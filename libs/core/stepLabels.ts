@@ -1,5 +1,12 @@
+import { getMysterySet } from '../common/content';
+import type { RosarySession } from '../common/types';
 import { DECADE_COUNT } from './beads';
-import { CLOSING_DECADE, OPENING_DECADE, type Step } from './steps';
+import {
+  CLOSING_DECADE,
+  getCurrentStep,
+  OPENING_DECADE,
+  type Step,
+} from './steps';
 
 export function getDecadeCaption(decade: number): string {
   switch (decade) {
@@ -30,4 +37,10 @@ export function formatCount({ count, countTotal }: Step): string {
 export function formatPosition(step: Step): string {
   const countSuffix = step.kind === 'hailMary' ? ` ${formatCount(step)}` : '';
   return `${formatDecade(step)}, ${step.title}${countSuffix}`;
+}
+
+/** Returns, for example, "Joyful · Decade 3 of 5, Hail Mary 6 of 10". */
+export function formatSessionPosition(session: RosarySession): string {
+  const { shortName } = getMysterySet(session.setId);
+  return `${shortName} · ${formatPosition(getCurrentStep(session))}`;
 }

@@ -1,0 +1,12 @@
+export * from './hooks';
+export * from './selectors';
+export { setReminderError } from './slices/reminder';
+export { setStepTimerRunning } from './slices/session';
+export { dismissRecoveryNotice, dismissSaveError } from './slices/storage';
+export { createAppStore, type RootState } from './store';
+export { retryFailedCommand } from './thunks/commands';
+export * from './thunks/journey';
+export * from './thunks/lifecycle';
+export * from './thunks/reminder';
+export * from './thunks/session';
+export { updateSettings } from './thunks/settings';
