@@ -16,6 +16,7 @@ export const colors = {
   unlitBead: '#4A454B',
   currentBead: '#FFF8E2',
   black: '#020203',
+  scrim: '#020203B8',
   /** The darkest gray with a 4.5:1 contrast ratio on `black`. */
   dim: '#7F786D',
 } as const;
