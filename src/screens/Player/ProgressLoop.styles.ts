@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../libs/styles';
+
+export const styles = StyleSheet.create({
+  container: { alignItems: 'center' },
+  countsInLoop: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 28,
+  },
+  counter: { flex: 1, alignItems: 'center' },
+  countLine: {
+    height: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gutter,
+  },
+  inlineCounter: {
+    flexDirection: 'row-reverse',
+    alignItems: 'baseline',
+    gap: 6,
+  },
+});

@@ -1,0 +1,45 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { AppText, Divider, PrayerText } from '../../../libs/components';
+import { styles } from './StepPrayer.styles';
+
+interface StepPrayerProps {
+  title: string;
+  text: string;
+  intention?: string;
+  hasTopMargin: boolean;
+}
+
+export const StepPrayer = memo(function StepPrayerComponent({
+  title,
+  text,
+  intention,
+  hasTopMargin,
+}: StepPrayerProps) {
+  return (
+    <View style={[styles.container, hasTopMargin && styles.topMargin]}>
+      <Divider>
+        <AppText
+          testID="step-title"
+          role="heading"
+          variant="overline"
+          color="gold"
+          isCentered
+        >
+          {title}
+        </AppText>
+      </Divider>
+      {intention !== undefined && (
+        <AppText
+          variant="verse"
+          color="brightGold"
+          isCentered
+          style={styles.intention}
+        >
+          {intention}
+        </AppText>
+      )}
+      <PrayerText text={text} variant="prayer" />
+    </View>
+  );
+});

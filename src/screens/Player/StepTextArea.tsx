@@ -1,0 +1,69 @@
+import { useCallback, useRef } from 'react';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type ScrollView,
+} from 'react-native';
+import { FadingScrollView } from '../../../libs/components';
+import type { PlayerLayout } from './playerLayout';
+import { StepContent } from './StepContent';
+import { styles } from './StepTextArea.styles';
+
+const MAX_TAP_DISTANCE = 16;
+
+interface StepTextAreaProps {
+  layout: PlayerLayout;
+  hasVerses: boolean;
+  onTap(): void;
+}
+
+/** The scrolling text of the player. A tap calls `onTap`, and a drag never does. */
+export function StepTextArea({ layout, hasVerses, onTap }: StepTextAreaProps) {
+  const scrollView = useRef<ScrollView>(null);
+  const touchStart = useRef<{ pageX: number; pageY: number }>(null);
+  const scrollToTop = useCallback(
+    () => scrollView.current?.scrollTo({ y: 0, animated: false }),
+    [],
+  );
+
+  function handlePressIn({
+    nativeEvent: { pageX, pageY },
+  }: GestureResponderEvent) {
+    touchStart.current = { pageX, pageY };
+  }
+
+  // The scroll view cancels a press only if its content is long enough to scroll.
+  function handlePress({
+    nativeEvent: { pageX, pageY },
+  }: GestureResponderEvent) {
+    const start = touchStart.current;
+    touchStart.current = null;
+    const isDrag =
+      start !== null &&
+      Math.hypot(pageX - start.pageX, pageY - start.pageY) > MAX_TAP_DISTANCE;
+    if (!isDrag) {
+      onTap();
+    }
+  }
+
+  return (
+    <FadingScrollView ref={scrollView} testID="step-scroll">
+      {/* Not `accessible`: that would hide the text from screen readers. */}
+      <Pressable
+        testID="step-text"
+        accessible={false}
+        tabIndex={-1}
+        onPressIn={handlePressIn}
+        onPress={handlePress}
+        android_disableSound
+        style={styles.tapArea}
+      >
+        <StepContent
+          layout={layout}
+          hasVerses={hasVerses}
+          onStepChange={scrollToTop}
+        />
+      </Pressable>
+    </FadingScrollView>
+  );
+}
