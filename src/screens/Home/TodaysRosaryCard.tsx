@@ -1,0 +1,79 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { getMysterySet } from '../../../libs/common/content';
+import type { SetId } from '../../../libs/common/types';
+import {
+  AppText,
+  Gradient,
+  RoseWindow,
+  useContentSize,
+  useTextScale,
+} from '../../../libs/components';
+import { glassColors, MAX_SCALES } from '../../../libs/styles';
+import { RosaryActions } from './RosaryActions';
+import { styles } from './TodaysRosaryCard.styles';
+
+const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V'];
+const NUMERAL_WIDTH = 32;
+const TINT_OPACITIES = [0.42, 0.1, 0];
+const MAX_WINDOW_SIZE = 172;
+/** The width that the set name and the gutters take from the window, at scale 1. */
+const TITLE_WIDTH = 180;
+
+export function TodaysRosaryCard({ setId }: { setId: SetId }) {
+  const { name, mysteries } = getMysterySet(setId);
+  const titleScale = Math.min(useTextScale(), MAX_SCALES.constrained);
+  const titleWidth = TITLE_WIDTH * titleScale;
+  const windowSize = Math.min(
+    MAX_WINDOW_SIZE,
+    useContentSize().width - titleWidth,
+  );
+  return (
+    <View style={styles.card}>
+      <Gradient
+        shape="linear"
+        color={glassColors[setId]}
+        opacities={TINT_OPACITIES}
+      />
+      <View style={styles.window}>
+        <RoseWindow setId={setId} size={windowSize} />
+      </View>
+      <View style={styles.spacer} />
+      <View style={[styles.heading, { maxWidth: titleWidth }]}>
+        <AppText
+          variant="overline"
+          color="gold"
+          maxScale={MAX_SCALES.constrained}
+        >
+          Today’s Rosary
+        </AppText>
+        <AppText testID="todays-set" role="heading" variant="heading">
+          {name}
+        </AppText>
+      </View>
+      <View style={styles.spacer} />
+      {mysteries.map((mystery, index) => (
+        <Fragment key={mystery.id}>
+          <View accessible style={styles.mystery}>
+            <AppText
+              variant="numeral"
+              color="gold"
+              style={{ width: NUMERAL_WIDTH * titleScale }}
+            >
+              {ROMAN_NUMERALS[index]}
+            </AppText>
+            <AppText
+              variant="prose"
+              maxScale={MAX_SCALES.title}
+              style={styles.mysteryTitle}
+            >
+              {mystery.title}
+            </AppText>
+          </View>
+          <View style={styles.spacer} />
+        </Fragment>
+      ))}
+      <RosaryActions todaysSetId={setId} />
+    </View>
+  );
+}
