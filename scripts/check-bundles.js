@@ -35,6 +35,7 @@ function buildBundle(platform, bundlePath, sourceMapPath) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
   ]);
 }
 
