@@ -41,7 +41,12 @@ body,
   scrollbar-color: #353136 transparent;
 }
 
-:focus-visible {
+:is(button, input, [role]):focus-visible {
   outline: 1.5px solid #f6df9a;
   outline-offset: -1.5px;
+}
+
+/* Scroll regions take focus only so that the keyboard can scroll them. */
+div:not([role]) {
+  outline: none;
 }

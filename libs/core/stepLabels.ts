@@ -39,8 +39,10 @@ export function formatPosition(step: Step): string {
   return `${formatDecade(step)}, ${step.title}${countSuffix}`;
 }
 
-/** Returns, for example, "Joyful · Decade 3 of 5, Hail Mary 6 of 10". */
+/** Returns, for example, "Joyful Mysteries · Decade 3, Hail Mary 6". */
 export function formatSessionPosition(session: RosarySession): string {
-  const { shortName } = getMysterySet(session.setId);
-  return `${shortName} · ${formatPosition(getCurrentStep(session))}`;
+  const { decade, mystery, kind, title, count } = getCurrentStep(session);
+  const decadeLabel = getDecadeCaption(decade) + (mystery ? ` ${decade}` : '');
+  const countSuffix = kind === 'hailMary' ? `, ${title} ${count}` : '';
+  return `${getMysterySet(session.setId).name} · ${decadeLabel}${countSuffix}`;
 }

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../libs/redux';
 import { TEXT_SIZE_SCALES } from '../../libs/styles';
 
 const DESIGN_WIDTH = 390;
-const MIN_WIDTH_SCALE = 0.9;
+const MIN_WIDTH_SCALE = 0.85;
 
 /** Combines the system font scale, the Text size setting and the screen width. */
 export function useReadingScale(): number {

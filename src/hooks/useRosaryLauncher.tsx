@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { getMysterySet } from '../../libs/common/content';
 import type { RosarySession, SetId } from '../../libs/common/types';
 import { ConfirmDialog } from '../../libs/components';
-import { formatSessionPosition } from '../../libs/core/stepLabels';
 import { selectInProgress, startSession, useAppStore } from '../../libs/redux';
 
 interface Conflict {
@@ -48,7 +48,7 @@ export function useRosaryLauncher() {
   const discardDialog = conflict && (
     <ConfirmDialog
       title="Discard the Rosary in progress?"
-      message={`${formatSessionPosition(conflict.inProgress)}. If you start another, you will lose your place.`}
+      message={`You will lose your place in the ${getMysterySet(conflict.inProgress.setId).name}.`}
       confirmLabel="Discard and start"
       onConfirm={() => replaceSession(conflict)}
       alternative={{ label: 'Keep praying', onPress: keepSession }}

@@ -18,5 +18,5 @@ export const styles = StyleSheet.create({
   },
   frame: { flexShrink: 1, alignItems: 'stretch', padding: 0 },
   content: { gap: spacing.sm, padding: 18, paddingTop: spacing.lg },
-  buttons: { gap: spacing.sm, paddingTop: spacing.md },
+  buttons: { gap: spacing.sm, padding: 18, paddingTop: 2 },
 });

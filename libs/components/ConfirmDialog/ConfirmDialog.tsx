@@ -1,5 +1,6 @@
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { MAX_SCALES } from '../../styles';
 import { AppText } from '../AppText/AppText';
 import { Button, type ButtonProps } from '../Button/Button';
 import { ModalAlert } from './ModalAlert';
@@ -25,19 +26,23 @@ export function ConfirmDialog({
   alternative,
 }: ConfirmDialogProps) {
   const content = (
-    <ScrollView
-      tabIndex={0}
+    <View
       accessibilityViewIsModal
       onAccessibilityEscape={onCancel}
-      alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}
+      style={styles.frame}
     >
-      <AppText role="heading" variant="subheading" isCentered>
-        {title}
-      </AppText>
-      <AppText color="muted" isCentered>
-        {message}
-      </AppText>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <AppText role="heading" variant="subheading" isCentered>
+          {title}
+        </AppText>
+        <AppText color="muted" maxScale={MAX_SCALES.title} isCentered>
+          {message}
+        </AppText>
+      </ScrollView>
       <View style={styles.buttons}>
         {alternative && <Button {...alternative} />}
         <Button
@@ -47,7 +52,7 @@ export function ConfirmDialog({
         />
         <Button variant="secondary" label="Cancel" onPress={onCancel} />
       </View>
-    </ScrollView>
+    </View>
   );
   return (
     <ModalAlert

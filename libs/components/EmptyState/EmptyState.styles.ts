@@ -9,5 +9,6 @@ export const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.gutter,
   },
+  title: { maxWidth: 270 },
   action: { marginTop: spacing.sm, minWidth: 220 },
 });

@@ -20,7 +20,12 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       {illustration}
-      <AppText role="heading" variant="subheading" isCentered>
+      <AppText
+        role="heading"
+        variant="subheading"
+        isCentered
+        style={styles.title}
+      >
         {title}
       </AppText>
       <AppText color="muted" isCentered>

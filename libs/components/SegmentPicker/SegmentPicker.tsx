@@ -1,13 +1,16 @@
 import { Pressable, View, type ViewStyle } from 'react-native';
 import Animated, { type CSSStyle } from 'react-native-reanimated';
-import { MAX_SCALES } from '../../styles';
+import { MAX_SCALES, spacing } from '../../styles';
 import { AppText } from '../AppText/AppText';
 import { useTextScale } from '../AppText/TextScaleContext';
+import { useContentSize } from '../hooks/useContentSize';
 import { useMotionDuration } from '../hooks/useMotionDuration';
 import { styles } from './SegmentPicker.styles';
 
 /** Above this text scale the labels no longer fit one row on a narrow phone. */
-const MAX_SINGLE_ROW_SCALE = 1.05;
+const MAX_SINGLE_ROW_SCALE = 1.15;
+/** The segment width that the longest label needs at scale 1. */
+const MIN_SEGMENT_WIDTH = 82;
 
 interface SegmentPickerProps<Value extends string> {
   /** The accessible name of the group. */
@@ -28,6 +31,12 @@ export function SegmentPicker<Value extends string>({
     useTextScale() <= MAX_SINGLE_ROW_SCALE || options.length <= 3;
   const columnCount = isSingleRow ? options.length : 2;
   const rowCount = Math.ceil(options.length / columnCount);
+  const segmentWidth =
+    (useContentSize().width - 2 * spacing.gutter) / columnCount;
+  const maxLabelScale = Math.min(
+    MAX_SCALES.title,
+    segmentWidth / MIN_SEGMENT_WIDTH,
+  );
   const selectedIndex = options.indexOf(value);
   const width = `${100 / columnCount}%` as const;
   const thumbStyle: CSSStyle<ViewStyle> = {
@@ -60,7 +69,7 @@ export function SegmentPicker<Value extends string>({
           <AppText
             variant="label"
             color={option === value ? 'onGold' : 'text'}
-            maxScale={MAX_SCALES.title}
+            maxScale={maxLabelScale}
           >
             {optionLabels[option]}
           </AppText>

@@ -26,7 +26,7 @@ export function GuideScreen() {
         <AppText variant="prose" isCentered>
           In the Rosary you repeat a few simple prayers while you dwell on five
           mysteries: scenes from the lives of Jesus and Mary. It takes about
-          twenty minutes, and the app gives you every word.
+          twenty minutes.
         </AppText>
         <LabeledLoop />
         <Section title="The order of prayers">

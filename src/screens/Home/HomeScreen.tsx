@@ -1,4 +1,8 @@
-import { Screen, ScrollContent } from '../../../libs/components';
+import {
+  Screen,
+  ScrollContent,
+  useIsLargeText,
+} from '../../../libs/components';
 import { getSetIdForDate, getVerseForDate } from '../../../libs/core/calendar';
 import { selectToday, useAppSelector } from '../../../libs/redux';
 import { ReminderErrorBanner } from '../../containers/ReminderErrorBanner';
@@ -9,14 +13,18 @@ import { VerseCard } from './VerseCard';
 
 export function HomeScreen() {
   const today = useAppSelector(selectToday);
+  // At large text the verse can fill the screen, so it follows the main button.
+  const isLargeText = useIsLargeText();
+  const verseCard = <VerseCard verse={getVerseForDate(today)} />;
   return (
     <Screen hasTabBar>
       <ScrollContent>
         <HomeHeader today={today} />
         <RecoveryBanner />
         <ReminderErrorBanner />
-        <VerseCard verse={getVerseForDate(today)} />
+        {!isLargeText && verseCard}
         <TodaysRosaryCard setId={getSetIdForDate(today)} />
+        {isLargeText && verseCard}
       </ScrollContent>
     </Screen>
   );

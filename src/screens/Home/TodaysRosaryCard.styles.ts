@@ -13,6 +13,8 @@ export const styles = StyleSheet.create({
   heading: { gap: spacing.xs, paddingBottom: spacing.md },
   // Shares the height that the verse leaves free.
   spacer: { flexGrow: 1, minHeight: 2, maxHeight: 24 },
+  leadingActions: { paddingTop: spacing.sm, paddingBottom: spacing.gutter },
+  trailingActions: { marginTop: 'auto', paddingTop: spacing.sm },
   mystery: { flexDirection: 'row', alignItems: 'baseline' },
   mysteryTitle: { flex: 1 },
 });

@@ -19,15 +19,18 @@ const TINT_OPACITIES = [0.42, 0.1, 0];
 const MAX_WINDOW_SIZE = 172;
 /** The width that the set name and the gutters take from the window, at scale 1. */
 const TITLE_WIDTH = 180;
+/** On a shorter screen, the main button precedes the list to stay in view. */
+const MIN_HEIGHT_FOR_ACTIONS_LAST = 700;
 
 export function TodaysRosaryCard({ setId }: { setId: SetId }) {
   const { name, mysteries } = getMysterySet(setId);
-  const titleScale = Math.min(useTextScale(), MAX_SCALES.constrained);
+  const { width, height } = useContentSize();
+  const textScale = useTextScale();
+  const hasActionsFirst = height / textScale < MIN_HEIGHT_FOR_ACTIONS_LAST;
+  const actions = <RosaryActions todaysSetId={setId} />;
+  const titleScale = Math.min(textScale, MAX_SCALES.constrained);
   const titleWidth = TITLE_WIDTH * titleScale;
-  const windowSize = Math.min(
-    MAX_WINDOW_SIZE,
-    useContentSize().width - titleWidth,
-  );
+  const windowSize = Math.min(MAX_WINDOW_SIZE, width - titleWidth);
   return (
     <View style={styles.card}>
       <Gradient
@@ -52,6 +55,7 @@ export function TodaysRosaryCard({ setId }: { setId: SetId }) {
         </AppText>
       </View>
       <View style={styles.spacer} />
+      {hasActionsFirst && <View style={styles.leadingActions}>{actions}</View>}
       {mysteries.map((mystery, index) => (
         <Fragment key={mystery.id}>
           <View accessible style={styles.mystery}>
@@ -73,7 +77,9 @@ export function TodaysRosaryCard({ setId }: { setId: SetId }) {
           <View style={styles.spacer} />
         </Fragment>
       ))}
-      <RosaryActions todaysSetId={setId} />
+      {!hasActionsFirst && (
+        <View style={styles.trailingActions}>{actions}</View>
+      )}
     </View>
   );
 }

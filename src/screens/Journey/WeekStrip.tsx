@@ -68,6 +68,7 @@ export function WeekStrip() {
           variant="title"
           isCentered
           aria-live="polite"
+          maxScale={MAX_SCALES.constrained}
           style={styles.range}
         >
           {formatDateRange(dates[0], dates[dates.length - 1], today)}

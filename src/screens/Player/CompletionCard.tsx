@@ -12,6 +12,7 @@ import {
 } from '../../../libs/components';
 import { formatDayCount, formatDuration } from '../../../libs/core/formatting';
 import { selectStreaks, useAppSelector } from '../../../libs/redux';
+import { MAX_SCALES } from '../../../libs/styles';
 import { ENTER_ANIMATION, styles } from './CompletionCard.styles';
 
 /** Done appears where the prayer text was, so it ignores an extra tap at first. */
@@ -33,13 +34,23 @@ export function CompletionCard({
       {...liveRegionProps}
       style={[styles.card, ENTER_ANIMATION, { animationDuration }]}
     >
-      <AppText variant="overline" color="gold" isCentered>
+      <AppText
+        variant="overline"
+        color="gold"
+        maxScale={MAX_SCALES.constrained}
+        isCentered
+      >
         {getMysterySet(session.setId).name}
       </AppText>
       <AppText role="heading" variant="heading" isCentered>
         Rosary complete
       </AppText>
-      <AppText variant="verse" color="muted" isCentered>
+      <AppText
+        variant="verse"
+        color="muted"
+        maxScale={MAX_SCALES.constrained}
+        isCentered
+      >
         Queen of the most holy Rosary, pray for us.
       </AppText>
       <View style={styles.statistics}>

@@ -8,6 +8,7 @@ import {
   Screen,
   ScrollContent,
   useContentSize,
+  useTextScale,
 } from '../../../libs/components';
 import { colors, spacing } from '../../../libs/styles';
 import { CompletionCard } from './CompletionCard';
@@ -15,6 +16,7 @@ import { styles } from './CompletionView.styles';
 
 const GLOW_OPACITIES = [0.2, 0.09, 0];
 const MAX_LOOP_HEIGHT = 208;
+const LOOP_HEIGHT_RATIO = 0.27;
 const LOOP_ASPECT_RATIO = 1.8;
 
 export function CompletionView({
@@ -25,14 +27,18 @@ export function CompletionView({
   onDone(): void;
 }) {
   const { width, height } = useContentSize();
+  const textScale = useTextScale();
   const loopLayout = useMemo(() => {
-    const loopHeight = Math.min(MAX_LOOP_HEIGHT, height * 0.27);
+    const loopHeight = Math.min(
+      MAX_LOOP_HEIGHT,
+      (height * LOOP_HEIGHT_RATIO) / textScale,
+    );
     const loopWidth = Math.min(
       width - 2 * spacing.gutter,
       loopHeight * LOOP_ASPECT_RATIO,
     );
     return computeLoopLayout(loopWidth, loopHeight);
-  }, [width, height]);
+  }, [width, height, textScale]);
   const glow = (
     <Gradient
       shape="radial"

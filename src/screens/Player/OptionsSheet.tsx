@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { PACE_LABELS } from '../../../libs/common/constants';
 import {
   ActionRow,
@@ -17,6 +18,7 @@ import {
 import { SettingSwitch } from '../../containers/SettingSwitch';
 import { TextSizePicker } from '../../containers/TextSizePicker';
 import { DecadePicker } from './DecadePicker';
+import { styles } from './OptionsSheet.styles';
 
 interface OptionsSheetProps {
   isHandsFree: boolean;
@@ -54,22 +56,24 @@ export function OptionsSheet({
           }
           onPress={() => closeAndRun(onEyesClosed)}
         />
-        <SwitchRow
-          icon="play"
-          title="Hands-free"
-          caption="Moves on by itself"
-          value={isHandsFree}
-          onValueChange={onHandsFreeChange}
-        />
+        <View>
+          <SwitchRow
+            icon="play"
+            title="Hands-free"
+            caption="Moves on by itself"
+            value={isHandsFree}
+            onValueChange={onHandsFreeChange}
+          />
+          <View style={styles.pace}>
+            <SegmentPicker
+              label="Pace"
+              optionLabels={PACE_LABELS}
+              value={settings.pace}
+              onValueChange={pace => dispatch(updateSettings({ pace }))}
+            />
+          </View>
+        </View>
       </RowGroup>
-      {isHandsFree && (
-        <SegmentPicker
-          label="Pace"
-          optionLabels={PACE_LABELS}
-          value={settings.pace}
-          onValueChange={pace => dispatch(updateSettings({ pace }))}
-        />
-      )}
       <RowGroup>
         <SettingSwitch name="beadScripture" />
         <SettingSwitch name="haptics" />

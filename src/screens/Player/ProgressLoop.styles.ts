@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 28,
   },
   counter: { flex: 1, alignItems: 'center' },
+  numbers: { flexDirection: 'row', alignItems: 'baseline' },
   countLine: {
     height: 28,
     flexDirection: 'row',

@@ -38,14 +38,18 @@ const Counter = memo(function CounterComponent({
       testID={testID}
       style={isInline ? styles.inlineCounter : styles.counter}
     >
-      <AppText variant={isInline ? 'numeral' : 'display'} maxScale={maxScale}>
-        {value}
+      <View style={styles.numbers}>
+        <AppText variant={isInline ? 'numeral' : 'display'} maxScale={maxScale}>
+          {value}
+        </AppText>
         {total !== undefined && (
-          <AppText variant="numeral" color="muted" maxScale={maxScale} isNested>
-            {` of ${total}`}
-          </AppText>
+          <AppText
+            variant="numeral"
+            color="muted"
+            maxScale={maxScale}
+          >{` of ${total}`}</AppText>
         )}
-      </AppText>
+      </View>
       <AppText variant="countLabel" color="muted" maxScale={maxScale}>
         {caption}
       </AppText>

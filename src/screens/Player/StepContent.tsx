@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+import { View } from 'react-native';
 import { AppText } from '../../../libs/components';
 import {
   selectCurrentStep,
@@ -33,35 +34,37 @@ export function StepContent({
     return null;
   }
   const { textOrder, windowSize } = layout;
-  const { mystery, verse, intention } = step;
-  if (mystery && step.kind === 'announcement') {
+  const { title, text, mystery, verse, intention } = step;
+  if (!mystery) {
+    return (
+      <View style={styles.standalonePrayer}>
+        <StepPrayer title={title} text={text} intention={intention} />
+        {isOnFirstStep && (
+          <AppText variant="caption" color="muted" isCentered>
+            Tap the prayer to move on.
+          </AppText>
+        )}
+      </View>
+    );
+  }
+  if (step.kind === 'announcement') {
     return <MysteryAnnouncement mystery={mystery} windowSize={windowSize} />;
   }
 
-  const meditationCard = mystery && <MeditationCard mystery={mystery} />;
-  const beadVerse = hasVerses && mystery && verse && (
+  const meditationCard = <MeditationCard mystery={mystery} />;
+  const beadVerse = hasVerses && verse && (
     <BeadVerse verse={verse} decadeVerses={mystery.verses} />
   );
   return (
-    <>
+    <View
+      style={textOrder === 'verse-first' ? styles.compactDecade : styles.decade}
+    >
       {textOrder === 'meditation-first' && meditationCard}
-      {textOrder === 'verse-first' && mystery && (
-        <MysteryTitleLine mystery={mystery} />
-      )}
+      {textOrder === 'verse-first' && <MysteryTitleLine mystery={mystery} />}
       {textOrder !== 'prayer-first' && beadVerse}
-      <StepPrayer
-        title={step.title}
-        text={step.text}
-        intention={intention}
-        hasTopMargin={!beadVerse}
-      />
+      <StepPrayer title={title} text={text} hasTopMargin={!beadVerse} />
       {textOrder === 'prayer-first' && beadVerse}
       {textOrder !== 'meditation-first' && meditationCard}
-      {isOnFirstStep && (
-        <AppText variant="caption" color="muted" isCentered style={styles.hint}>
-          Tap the prayer to move on.
-        </AppText>
-      )}
-    </>
+    </View>
   );
 }

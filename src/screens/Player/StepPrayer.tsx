@@ -7,7 +7,7 @@ interface StepPrayerProps {
   title: string;
   text: string;
   intention?: string;
-  hasTopMargin: boolean;
+  hasTopMargin?: boolean;
 }
 
 export const StepPrayer = memo(function StepPrayerComponent({

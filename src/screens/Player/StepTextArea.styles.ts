@@ -4,7 +4,7 @@ import { spacing } from '../../../libs/styles';
 export const styles = StyleSheet.create({
   tapArea: {
     flexGrow: 1,
-    gap: spacing.md,
+
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
     userSelect: 'none',

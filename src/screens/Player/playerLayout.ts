@@ -35,6 +35,7 @@ const MAX_WINDOW_SIZE = 220;
 const BLOCK_HEIGHTS = {
   meditation: 152,
   titleLine: 34,
+  scrollHint: 24,
   verse: 78,
   hailMary: 240,
   ourFather: 300,
@@ -86,12 +87,12 @@ export function computePlayerLayout({
     textOrder = 'verse-first';
   }
 
-  const leadHeight =
+  const extraHeight =
     textOrder === 'meditation-first'
       ? BLOCK_HEIGHTS.meditation
-      : BLOCK_HEIGHTS.titleLine;
+      : BLOCK_HEIGHTS.titleLine + BLOCK_HEIGHTS.scrollHint;
   const progressHeight = clampValue(
-    Math.floor(sharedHeight - (leadHeight + prayerHeight) * blockScale),
+    Math.floor(sharedHeight - (extraHeight + prayerHeight) * blockScale),
     MIN_LOOP_HEIGHT + COUNT_LINE_HEIGHT,
     MAX_LOOP_HEIGHT,
   );

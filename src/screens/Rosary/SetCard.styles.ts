@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     overflow: 'hidden',
     paddingTop: 34,
-    paddingBottom: 20,
+    paddingBottom: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },

@@ -52,7 +52,7 @@ export function StorageGate({ children }: { children: ReactNode }) {
     case 'newer-format':
       return (
         <StatusScreen
-          title="Please update Rosa Aurea"
+          title="Please update the app"
           message="Your journey was saved by a newer version of the app. It is untouched, and will open once you update."
         />
       );
