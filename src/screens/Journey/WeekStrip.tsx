@@ -57,7 +57,7 @@ export function WeekStrip() {
   const dates = getWeekDates(today, weeksAgo);
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View aria-live="polite" style={styles.row}>
         <IconButton
           icon="chevron-back"
           label="Earlier week"
@@ -67,7 +67,7 @@ export function WeekStrip() {
           testID="week-range"
           variant="title"
           isCentered
-          aria-live="polite"
+
           maxScale={MAX_SCALES.constrained}
           style={styles.range}
         >

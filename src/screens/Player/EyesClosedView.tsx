@@ -1,4 +1,5 @@
-import { useRef, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Pressable, StatusBar, View } from 'react-native';
 import {
   AppText,
@@ -52,11 +53,24 @@ export function EyesClosedView({
   handsFreeBar: ReactNode;
   onExit(): void;
 }) {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { clock } = useServices();
   const lastTouchAt = useRef(-Infinity);
   const step = useAppSelector(selectCurrentStep);
   const liveRegionProps = useAnnouncement(step ? formatPosition(step) : '');
+
+  // Android's back action leaves this mode, not the player.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (event.data.action.type === 'GO_BACK') {
+          event.preventDefault();
+          onExit();
+        }
+      }),
+    [navigation, onExit],
+  );
 
   function runThrottled(action: () => void) {
     const timestamp = clock.getTimestamp();

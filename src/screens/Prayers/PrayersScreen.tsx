@@ -49,7 +49,7 @@ export function PrayersScreen() {
           renderItem={renderItem}
           initialNumToRender={12}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
+          keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <View style={styles.header}>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import {
   ActionRow,
   AppText,
@@ -12,15 +13,13 @@ import { resetJourney, useAppDispatch } from '../../../libs/redux';
 const RESET_MESSAGE = 'Your journey has been reset.';
 
 function ResetNotice() {
+  const liveRegionProps = useAnnouncement(RESET_MESSAGE);
   return (
-    <AppText
-      {...useAnnouncement(RESET_MESSAGE)}
-      variant="caption"
-      color="muted"
-      isCentered
-    >
-      {RESET_MESSAGE}
-    </AppText>
+    <View {...liveRegionProps}>
+      <AppText variant="caption" color="muted" isCentered>
+        {RESET_MESSAGE}
+      </AppText>
+    </View>
   );
 }
 
