@@ -6,6 +6,8 @@ const APOSTROPHES = /['`´‘’ʼ]/g;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 /** Whitespace, and the punctuation of ASCII, Latin-1 and General Punctuation. */
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f]+/;
+/** Words that people add to a name, as in "the Memorare prayer". */
+const STOP_WORDS = ['the', 'prayer', 'prayers', 'of', 'to'];
 
 function tokenizeText(text: string): string[] {
   return text
@@ -34,16 +36,8 @@ function matchesAllTokens(names: string[], queryTokens: string[]): boolean {
   );
 }
 
-export function isBlankQuery(query: string): boolean {
-  return tokenizeText(query).length === 0;
-}
-
-/**
- * Returns the prayers in which every word of `query` is a prefix of a word in
- * the title or aliases. Title matches come first.
- */
-export function searchPrayers(query: string): Prayer[] {
-  const queryTokens = tokenizeText(query);
+/** Title matches precede alias matches. */
+function findPrayers(queryTokens: string[]): Prayer[] {
   const titleMatches = PRAYERS.filter(({ title }) =>
     matchesAllTokens([title], queryTokens),
   );
@@ -51,4 +45,23 @@ export function searchPrayers(query: string): Prayer[] {
     matchesAllTokens([title, ...aliases], queryTokens),
   );
   return [...new Set([...titleMatches, ...allMatches])];
+}
+
+export function isBlankQuery(query: string): boolean {
+  return tokenizeText(query).length === 0;
+}
+
+/**
+ * Returns the prayers in which every word of `query` is a prefix of a word in
+ * the title or aliases. If there are none, it ignores the stop words.
+ */
+export function searchPrayers(query: string): Prayer[] {
+  const queryTokens = tokenizeText(query);
+  const significantTokens = queryTokens.filter(
+    token => !STOP_WORDS.includes(token),
+  );
+  const exactMatches = findPrayers(queryTokens);
+  return exactMatches.length > 0
+    ? exactMatches
+    : findPrayers(significantTokens);
 }
