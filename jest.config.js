@@ -13,6 +13,7 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
   testMatch: ['<rootDir>/test/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
