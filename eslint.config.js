@@ -89,6 +89,18 @@ module.exports = [
     languageOptions: { globals: { Buffer: 'readonly' } },
   },
   {
+    files: ['dev/**', 'test/browser/**'],
+    languageOptions: {
+      globals: {
+        getComputedStyle: 'readonly',
+        IDBObjectStore: 'readonly',
+        MessageChannel: 'readonly',
+        MutationObserver: 'readonly',
+        performance: 'readonly',
+      },
+    },
+  },
+  {
     files: ['test/**'],
     languageOptions: {
       globals: {

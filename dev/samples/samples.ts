@@ -18,6 +18,7 @@ interface SampleShape {
 }
 
 const SAMPLE_SHAPES = {
+  empty: { dayCount: 0, rosariesPerDay: 0 },
   week: { dayCount: 7, rosariesPerDay: 1, hasDailyLog: true },
   months: {
     dayCount: 156,
