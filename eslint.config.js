@@ -94,7 +94,6 @@ module.exports = [
       globals: {
         getComputedStyle: 'readonly',
         IDBObjectStore: 'readonly',
-        MessageChannel: 'readonly',
         MutationObserver: 'readonly',
         performance: 'readonly',
       },

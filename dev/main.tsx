@@ -1,10 +1,6 @@
 import { createRoot } from 'react-dom/client';
-import { enableScreens } from 'react-native-screens';
 import App from '../App';
 import { createPreviewServices } from './services/createPreviewServices';
-
-// On by default on phones. It detaches inactive tabs.
-enableScreens();
 
 async function startPreview() {
   const container = document.getElementById('root');

@@ -50,3 +50,8 @@ body,
 div:not([role]) {
   outline: none;
 }
+
+/* Hides an inactive tab and keeps its layout, as react-native-screens does on a phone. */
+[style*='z-index: -1'] {
+  content-visibility: hidden;
+}

@@ -17,7 +17,10 @@ export { ConfirmDialog } from './ConfirmDialog/ConfirmDialog';
 export { Divider } from './Divider/Divider';
 export { EmblemDisc } from './EmblemDisc/EmblemDisc';
 export { EmptyState, type EmptyStateProps } from './EmptyState/EmptyState';
-export { FadingScrollView } from './FadingScrollView/FadingScrollView';
+export {
+  FadingScrollView,
+  type FadingScrollViewHandle,
+} from './FadingScrollView/FadingScrollView';
 export { Glyph, type GlyphName } from './Glyph/Glyph';
 export { Gradient } from './Gradient/Gradient';
 export { HeaderBar } from './HeaderBar/HeaderBar';

@@ -8,6 +8,8 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const SEPARATORS = /[\s!-/:-@[-`{-~\u00a1-\u00bf\u2000-\u206f]+/;
 /** Words that people add to a name, as in "the Memorare prayer". */
 const STOP_WORDS = ['the', 'prayer', 'prayers', 'of', 'to'];
+/** A shorter query matches too many aliases for the results to make sense. */
+const MIN_ALIAS_QUERY_LENGTH = 3;
 
 function tokenizeText(text: string): string[] {
   return text
@@ -41,6 +43,12 @@ function findPrayers(queryTokens: string[]): Prayer[] {
   const titleMatches = PRAYERS.filter(({ title }) =>
     matchesAllTokens([title], queryTokens),
   );
+  if (
+    titleMatches.length > 0 &&
+    queryTokens.join('').length < MIN_ALIAS_QUERY_LENGTH
+  ) {
+    return titleMatches;
+  }
   const allMatches = PRAYERS.filter(({ title, aliases }) =>
     matchesAllTokens([title, ...aliases], queryTokens),
   );

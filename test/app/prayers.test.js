@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import {
   advanceTime,
   getButton,
@@ -43,6 +44,14 @@ test('search results span categories and name them', async () => {
     'Memorare, Marian',
     'Memorare to St Joseph, Saints',
   ]);
+});
+
+test('the list passes a tap to its row while the keyboard is open', async () => {
+  await launchAndSearch('memorare');
+  const list = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .find(scrollView => within(scrollView).queryByLabelText('Search prayers'));
+  expect(list.props.keyboardShouldPersistTaps).toBe('handled');
 });
 
 test('a search without results shows a message', async () => {

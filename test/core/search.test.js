@@ -35,6 +35,11 @@ test.each([
   expect(searchIds(query)).toEqual(searchIds(synonym));
 });
 
+test('a two-letter query that matches a title ignores aliases', () => {
+  expect(searchIds('me')).not.toContain('miserere');
+  expect(searchIds('mer')).toContain('miserere');
+});
+
 test('every title and alias finds its prayer', () => {
   for (const { id, title, aliases } of PRAYERS) {
     for (const name of [title, ...aliases]) {

@@ -1,4 +1,4 @@
-import { memo, useId } from 'react';
+import { memo, useId, useMemo } from 'react';
 import Svg, { Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 import { colors } from '../../styles';
 import type { LoopLayout } from './geometry';
@@ -54,24 +54,31 @@ interface BeadChainProps {
   litCount: number;
 }
 
+function renderNodes(layout: LoopLayout, id: string, state: 'lit' | 'unlit') {
+  return layout.nodes.map((node, index) => (
+    <NodeShape
+      key={index}
+      testID={`${node.kind}-${state}`}
+      node={node}
+      fill={`url(#${id}${state})`}
+      isLit={state === 'lit'}
+    />
+  ));
+}
+
 /** The rosary, without the highlight of the current node. */
 export function BeadChain({ layout, litCount }: BeadChainProps) {
   const id = useId();
+  // React skips an element whose identity is unchanged.
+  const litNodes = useMemo(() => renderNodes(layout, id, 'lit'), [layout, id]);
+  const unlitNodes = useMemo(
+    () => renderNodes(layout, id, 'unlit'),
+    [layout, id],
+  );
   return (
     <Svg aria-hidden width={layout.width} height={layout.height}>
       <ChainBase id={id} chainPath={layout.chainPath} />
-      {layout.nodes.map((node, index) => {
-        const state = index < litCount ? 'lit' : 'unlit';
-        return (
-          <NodeShape
-            key={index}
-            testID={`${node.kind}-${state}`}
-            node={node}
-            fill={`url(#${id}${state})`}
-            isLit={state === 'lit'}
-          />
-        );
-      })}
+      {[...litNodes.slice(0, litCount), ...unlitNodes.slice(litCount)]}
     </Svg>
   );
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { Path } from 'react-native-svg';
 import type { NodeKind } from '../../core/beads';
 import { colors } from '../../styles';
@@ -24,12 +23,7 @@ interface NodeShapeProps {
   testID?: string;
 }
 
-export const NodeShape = memo(function NodeShapeComponent({
-  node,
-  fill,
-  isLit,
-  testID,
-}: NodeShapeProps) {
+export function NodeShape({ node, fill, isLit, testID }: NodeShapeProps) {
   const transform = `translate(${node.x} ${node.y}) scale(${node.scale})`;
   return (
     <>
@@ -52,4 +46,4 @@ export const NodeShape = memo(function NodeShapeComponent({
       )}
     </>
   );
-});
+}

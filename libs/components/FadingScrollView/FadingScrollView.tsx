@@ -1,4 +1,10 @@
-import { useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { colors } from '../../styles';
 import { Glyph } from '../Glyph/Glyph';
@@ -9,9 +15,13 @@ const FADE_OPACITIES = [0, 0.85, 1];
 /** Overflow up to this height is only padding. */
 const OVERFLOW_TOLERANCE = 8;
 
+export interface FadingScrollViewHandle {
+  scrollToTop(): void;
+}
+
 interface FadingScrollViewProps {
   children: ReactNode;
-  ref?: Ref<ScrollView>;
+  ref?: Ref<FadingScrollViewHandle>;
   testID?: string;
 }
 
@@ -21,12 +31,25 @@ export function FadingScrollView({
   ref,
   testID,
 }: FadingScrollViewProps) {
+  const scrollView = useRef<ScrollView>(null);
   const metrics = useRef({
     contentHeight: 0,
     viewportHeight: Infinity,
     offset: 0,
   });
   const [hasContentBelow, setHasContentBelow] = useState(false);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      scrollToTop() {
+        if (metrics.current.offset !== 0) {
+          scrollView.current?.scrollTo({ y: 0, animated: false });
+        }
+      },
+    }),
+    [],
+  );
 
   function updateMetrics(changes: Partial<typeof metrics.current>) {
     metrics.current = { ...metrics.current, ...changes };
@@ -39,7 +62,7 @@ export function FadingScrollView({
   return (
     <View style={styles.container}>
       <ScrollView
-        ref={ref}
+        ref={scrollView}
         testID={testID}
         tabIndex={0}
         alwaysBounceVertical={false}

@@ -2,13 +2,15 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { styles } from './RowGroup.styles';
 
+const SEPARATOR = <View style={styles.separator} />;
+
 /** A card of rows separated by inset hairlines. */
 export function RowGroup({ children }: { children: ReactNode }) {
   return (
     <View style={styles.group}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={index}>
-          {index > 0 && <View style={styles.separator} />}
+          {index > 0 && SEPARATOR}
           {row}
         </Fragment>
       ))}
@@ -33,7 +35,7 @@ export function RowGroupItem({ children, isFirst, isLast }: RowGroupItemProps) {
       ]}
     >
       {children}
-      {!isLast && <View style={styles.separator} />}
+      {!isLast && SEPARATOR}
     </View>
   );
 }

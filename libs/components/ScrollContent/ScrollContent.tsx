@@ -12,6 +12,8 @@ export function ScrollContent({ children, contentStyle }: ScrollContentProps) {
   return (
     <ScrollView
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, contentStyle]}
     >
       {children}

@@ -34,7 +34,7 @@ export function JourneyScreen() {
         renderItem={renderItem}
         initialNumToRender={7}
         maxToRenderPerBatch={5}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={styles.content}
         ListEmptyComponent={EmptyHistory}
         ListHeaderComponent={

@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 
+// The negative margin makes every layer start at the left edge.
+const layer = { width: '100%', marginRight: '-100%' } as const;
+
 export const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  fullWidth: { width: '100%', flexShrink: 0 },
-  overlapped: { marginLeft: '-100%' },
-  invisible: { opacity: 0 },
+  stack: { flexDirection: 'row', alignItems: 'center' },
+  layer,
+  hiddenLayer: { ...layer, opacity: 0 },
 });

@@ -1,33 +1,40 @@
-import { useState } from 'react';
-import { View, type StyleProp, type TextStyle } from 'react-native';
+import { memo } from 'react';
+import { View } from 'react-native';
 import type { Quotation } from '../../../libs/common/types';
-import {
-  AppText,
-  useContentSize,
-  useTextScale,
-} from '../../../libs/components';
+import { AppText } from '../../../libs/components';
 import { InlineReference } from './InlineReference';
 import { styles } from './BeadVerse.styles';
 
-function VerseText({
+const VerseText = memo(function VerseTextComponent({
   verse,
-  style,
 }: {
   verse: Quotation;
-  style?: StyleProp<TextStyle>;
 }) {
   return (
-    <AppText
-      variant="verse"
-      color="brightGold"
-      isCentered
-      style={[styles.fullWidth, style]}
-    >
+    <AppText variant="verse" color="brightGold" isCentered>
       {verse.text}
       <InlineReference reference={verse.reference} color="muted" />
     </AppText>
   );
-}
+});
+
+const VerseLayer = memo(function VerseLayerComponent({
+  verse,
+  isCurrent,
+}: {
+  verse: Quotation;
+  isCurrent: boolean;
+}) {
+  return (
+    <View
+      aria-hidden={!isCurrent}
+      collapsable={false}
+      style={isCurrent ? styles.layer : styles.hiddenLayer}
+    >
+      <VerseText verse={verse} />
+    </View>
+  );
+});
 
 interface BeadVerseProps {
   verse: Quotation;
@@ -35,49 +42,19 @@ interface BeadVerseProps {
 }
 
 /**
- * Shows `verse` in a slot as tall as the tallest of `decadeVerses`, so that the
- * prayer below it stays still. Until that height is measured, invisible copies
- * of the verses overlap in the slot and give it the same height.
+ * Stacks all of `decadeVerses` and shows only `verse`. The stack is as tall as
+ * its tallest verse, so the prayer below stays still and a press lays out no verse.
  */
 export function BeadVerse({ verse, decadeVerses }: BeadVerseProps) {
-  const measurementKey = [
-    decadeVerses[0].reference,
-    useContentSize().width,
-    useTextScale(),
-  ].join();
   return (
-    <VerseSlot key={measurementKey} verse={verse} decadeVerses={decadeVerses} />
-  );
-}
-
-function VerseSlot({ verse, decadeVerses }: BeadVerseProps) {
-  const [minHeight, setMinHeight] = useState(0);
-  return (
-    <View
-      testID="bead-verse"
-      onLayout={event => setMinHeight(event.nativeEvent.layout.height)}
-      style={[styles.row, { minHeight }]}
-    >
-      <VerseText verse={verse} />
-      {minHeight === 0 && (
-        <View
-          aria-hidden
-          style={[
-            styles.row,
-            styles.fullWidth,
-            styles.overlapped,
-            styles.invisible,
-          ]}
-        >
-          {decadeVerses.map((decadeVerse, index) => (
-            <VerseText
-              key={index}
-              verse={decadeVerse}
-              style={index > 0 && styles.overlapped}
-            />
-          ))}
-        </View>
-      )}
+    <View testID="bead-verse" style={styles.stack}>
+      {decadeVerses.map((decadeVerse, index) => (
+        <VerseLayer
+          key={index}
+          verse={decadeVerse}
+          isCurrent={decadeVerse === verse}
+        />
+      ))}
     </View>
   );
 }

@@ -1,10 +1,9 @@
 import { useCallback, useRef } from 'react';
+import { Pressable, type GestureResponderEvent } from 'react-native';
 import {
-  Pressable,
-  type GestureResponderEvent,
-  type ScrollView,
-} from 'react-native';
-import { FadingScrollView } from '../../../libs/components';
+  FadingScrollView,
+  type FadingScrollViewHandle,
+} from '../../../libs/components';
 import type { PlayerLayout } from './playerLayout';
 import { StepContent } from './StepContent';
 import { styles } from './StepTextArea.styles';
@@ -19,12 +18,9 @@ interface StepTextAreaProps {
 
 /** The scrolling text of the player. A tap calls `onTap`, and a drag never does. */
 export function StepTextArea({ layout, hasVerses, onTap }: StepTextAreaProps) {
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<FadingScrollViewHandle>(null);
   const touchStart = useRef<{ pageX: number; pageY: number }>(null);
-  const scrollToTop = useCallback(
-    () => scrollView.current?.scrollTo({ y: 0, animated: false }),
-    [],
-  );
+  const scrollToTop = useCallback(() => scrollView.current?.scrollToTop(), []);
 
   function handlePressIn({
     nativeEvent: { pageX, pageY },
