@@ -100,6 +100,11 @@ module.exports = [
     },
   },
   {
+    // Playwright's expect takes a message as its second argument.
+    files: ['test/browser/**'],
+    rules: { 'jest/valid-expect': ['error', { maxArgs: 2 }] },
+  },
+  {
     files: ['test/**'],
     languageOptions: {
       globals: {
