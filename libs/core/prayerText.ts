@@ -1,4 +1,4 @@
-export interface TextLine {
+interface TextLine {
   text: string;
   /** "V. " on a versicle or "R. " on a response. */
   marker?: string;

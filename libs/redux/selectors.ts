@@ -30,7 +30,7 @@ export const selectStreaks = createSelector(
   computeStreaks,
 );
 
-export const selectTodaysLogs = createSelector(
+const selectTodaysLogs = createSelector(
   [selectLogs, selectToday],
   (logs, today) => logs.filter(log => log.localDate === today),
 );

@@ -10,7 +10,7 @@ import {
   type UnknownObject,
 } from './validation';
 
-export interface Decoded<Value> {
+interface Decoded<Value> {
   /** The valid part of the stored value, with defaults for the rest. */
   value: Value;
   isCorrupt: boolean;

@@ -24,7 +24,7 @@ export const ABOUT_SECTIONS = [
     title: 'Fonts and emblems',
     paragraphs: [
       'Cormorant Garamond, EB Garamond and Inter are by their project authors, under the SIL Open Font License 1.1.',
-      'The emblems in the rose windows are from game-icons.net, by Lorc, Delapouite and contributors, under CC BY 3.0 (creativecommons.org/licenses/by/3.0). They are recolored here.',
+      'The emblems in the rose windows are icons made by Lorc and Delapouite, from game-icons.net, under CC BY 3.0 (creativecommons.org/licenses/by/3.0). They are recolored here.',
       'The other icons are Ionicons, by Ionic, under the MIT License.',
     ],
   },

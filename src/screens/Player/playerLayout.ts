@@ -1,7 +1,7 @@
 import { sizes, spacing } from '../../../libs/styles';
 
 /** Which text comes first in a decade. The rest follows the prayer. */
-export type TextOrder = 'meditation-first' | 'verse-first' | 'prayer-first';
+type TextOrder = 'meditation-first' | 'verse-first' | 'prayer-first';
 
 export interface PlayerLayout {
   loopWidth: number;
