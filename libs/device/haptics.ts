@@ -6,8 +6,12 @@ import {
 } from 'react-native-haptic-feedback';
 import type { Haptics } from '../common/ports';
 
-// Without this option, Android's silent mode suppresses every vibration.
-const OPTIONS: HapticOptions = { ignoreAndroidSystemSettings: true };
+const OPTIONS: HapticOptions = {
+  // Otherwise Android's silent mode suppresses every vibration.
+  ignoreAndroidSystemSettings: true,
+  // Otherwise the patterns are silent before the iPhone 8.
+  enableVibrateFallback: true,
+};
 
 function createPulse(startMs: number, durationMs: number): HapticEvent {
   return {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  getTab,
   launchApp,
   launchIntoPlayer,
   MINUTE_MS,
@@ -39,7 +40,7 @@ test('Done opens Home after a start from the Rosary tab', async () => {
   await pressButton('Next', 75);
   await advanceTime(1000);
   await pressButton('Done');
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(getTab('Home')).toBeSelected();
 });
 
 describe('duration', () => {

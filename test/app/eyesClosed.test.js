@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import {
   advanceTime,
+  getButton,
   getPositionLabel,
   launchIntoPlayer,
   pressButton,
@@ -33,6 +34,29 @@ test.each([
   await advanceTime(intervalMs);
   await pressButton('Next');
   expect(getStatus()).toHaveTextContent(expected);
+});
+
+describe('while another finger rests on the screen', () => {
+  async function tapBesideRestingFinger() {
+    await launchEyesClosed(STEP_INDEXES.firstHailMary);
+    await runAndSettle(() =>
+      fireEvent(getButton('Next'), 'touchEnd', {
+        nativeEvent: { touches: [{ identifier: 0 }] },
+      }),
+    );
+  }
+
+  test('a tap advances', async () => {
+    await tapBesideRestingFinger();
+    expect(getStatus()).toHaveTextContent(/2 of 10/);
+  });
+
+  test('lifting the resting finger does not advance again', async () => {
+    await tapBesideRestingFinger();
+    await advanceTime(5000);
+    await pressButton('Next');
+    expect(getStatus()).toHaveTextContent(/2 of 10/);
+  });
 });
 
 test('Back returns one step', async () => {

@@ -106,3 +106,23 @@ test('continues with eyes closed', async () => {
   await advanceTime(HAIL_MARY_MS);
   expect(screen.getByTestId('eyes-closed-status')).toHaveTextContent(/2 of 10/);
 });
+
+test('a press that is still saving when the timer fires advances one step', async () => {
+  const { sessions } = (await launchHandsFree()).repositories;
+  jest
+    .spyOn(sessions, 'saveSession')
+    .mockImplementation(() => new Promise(resolve => setTimeout(resolve, 30)));
+  await advanceTime(HAIL_MARY_MS - 10);
+  await pressButton('Next');
+  await advanceTime(100);
+  expect(getPositionLabel()).toBe(SECOND_BEAD);
+});
+
+test('with eyes closed, a tap just after an automatic step is ignored', async () => {
+  await launchHandsFree();
+  await pressButton('Options');
+  await pressButton('Eyes closed');
+  await advanceTime(HAIL_MARY_MS);
+  await pressButton('Next');
+  expect(screen.getByTestId('eyes-closed-status')).toHaveTextContent(/2 of 10/);
+});

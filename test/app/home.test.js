@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getMysterySet, VERSES } from '../../libs/common/content';
 import {
   advanceTime,
+  getTab,
   launchApp,
   launchIntoPlayer,
   launchWithData,
@@ -23,7 +24,7 @@ test('lists the five mysteries of today', async () => {
 test('the streak chip opens Journey', async () => {
   await launchApp();
   await pressButton(/^Current streak/);
-  expect(screen.getByRole('tab', { name: 'Journey' })).toBeSelected();
+  expect(getTab('Journey')).toBeSelected();
 });
 
 test('names the set and position after leaving the player', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  getTab,
   launchWithData,
   MINUTE_MS,
   prayWholeRosary,
@@ -23,7 +24,7 @@ async function openJourney(initialData) {
 test('the empty state leads to the Rosary tab', async () => {
   await openJourney();
   await pressButton('Choose a Rosary');
-  expect(screen.getByRole('tab', { name: 'Rosary' })).toBeSelected();
+  expect(getTab('Rosary')).toBeSelected();
 });
 
 test('a day with only a library prayer shows its dot and explains the empty list', async () => {

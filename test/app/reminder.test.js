@@ -4,6 +4,7 @@ import {
   getSwitch,
   killApp,
   launchApp,
+  launchWithData,
   openMemorare,
   pressButton,
   pressSwitch,
@@ -146,4 +147,11 @@ test('a notification tap opens Home from a screen above another tab', async () =
   await openMemorare();
   await runAndSettle(reminders.pressNotification);
   expect(getButton('Pray the Rosary')).toBeOnTheScreen();
+});
+
+test('an enabled reminder without a stored id is scheduled at launch', async () => {
+  const { reminders } = await launchWithData({
+    settings: { reminderEnabled: true, notificationId: null },
+  });
+  expect(reminders.listNotifications()).toMatchObject([{ hour: 8 }]);
 });

@@ -86,3 +86,11 @@ test('a step is not shown until its write has finished', async () => {
   await advanceTime(500);
   expect(getPositionLabel()).toBe('Opening, Apostles’ Creed');
 });
+
+test('the completion card shows no error from an earlier failed press', async () => {
+  const { repositories } = await launchIntoPlayer(STEP_INDEXES.last);
+  repositories.failNextWrite();
+  await pressButton('Next', 2);
+  expect(screen.getByText('Rosary complete')).toBeOnTheScreen();
+  expect(screen.queryByText(SAVE_ERROR)).toBeNull();
+});

@@ -2,7 +2,7 @@ import { setUpPlatform } from './support/platform';
 
 // The iOS module crashes if an option is undefined.
 const EXPECTED_OPTIONS = {
-  enableVibrateFallback: false,
+  enableVibrateFallback: true,
   ignoreAndroidSystemSettings: true,
 };
 

@@ -87,7 +87,9 @@ export const getSwitch = name => screen.getByRole('switch', { name });
 export const pressButton = (name, pressCount) =>
   pressElement(getButton(name), pressCount);
 export const pressSwitch = name => pressElement(getSwitch(name));
-export const pressTab = name => pressElement(screen.getByRole('tab', { name }));
+/** Jest runs as iOS, where a tab has the button role. */
+export const getTab = getButton;
+export const pressTab = name => pressElement(getTab(name));
 export const pressSegment = name =>
   pressElement(screen.getByRole('radio', { name }));
 export const getPositionLabel = () =>

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { hydrateState } from '../actions';
+import { addCompletedSession, hydrateState } from '../actions';
 
 type StorageStatus =
   'idle' | 'loading' | 'ready' | 'read-failed' | 'newer-format';
@@ -34,10 +34,15 @@ export const storageSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(hydrateState, (state, action) => {
-      state.status = 'ready';
-      state.hasRecoveryNotice = action.payload.isRecovered;
-    }),
+    builder
+      .addCase(hydrateState, (state, action) => {
+        state.status = 'ready';
+        state.hasRecoveryNotice = action.payload.isRecovered;
+      })
+      // A failed press that preceded the completion has nothing left to retry.
+      .addCase(addCompletedSession, state => {
+        state.hasSaveError = false;
+      }),
 });
 
 export const {

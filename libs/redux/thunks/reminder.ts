@@ -43,6 +43,10 @@ const scheduleSavedReminder =
         notificationId,
       );
     }
+    if (reminderEnabled && notificationId === null) {
+      // Recovery from a corrupt row dropped the id.
+      await dispatch(updateReminderSettings({}));
+    }
     dispatch(setReminderError(null));
   };
 

@@ -86,10 +86,25 @@ export const startSession = ({
     onStarted();
   });
 
-export const goToNextStep = ({ isEyesClosed = false } = {}) =>
+interface AdvanceOptions {
+  isEyesClosed?: boolean;
+  /** If set, the command does nothing once the session has left this step. */
+  expectedStepIndex?: number;
+}
+
+export const goToNextStep = ({
+  isEyesClosed,
+  expectedStepIndex,
+}: AdvanceOptions = {}) =>
   runSessionCommand(
     (session, pressedAt) =>
       async (dispatch, getState, { haptics }) => {
+        if (
+          expectedStepIndex !== undefined &&
+          expectedStepIndex !== session.stepIndex
+        ) {
+          return;
+        }
         if (isOnLastStep(session)) {
           await dispatch(saveCompletion(session, pressedAt));
         } else {

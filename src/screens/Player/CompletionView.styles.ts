@@ -2,7 +2,14 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../../libs/styles';
 
 export const styles = StyleSheet.create({
-  glow: { top: '-5%', right: '-35%', left: '-35%', height: '70%' },
+  // Drawn small and scaled up, because Android rasterizes an SVG at its layout size.
+  glow: {
+    top: '21%',
+    right: '29%',
+    left: '29%',
+    height: '18%',
+    transform: [{ scale: 4 }],
+  },
   content: {
     justifyContent: 'center',
     gap: spacing.lg,

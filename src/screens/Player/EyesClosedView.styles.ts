@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../libs/styles';
 
 export const styles = StyleSheet.create({
-  surface: { position: 'absolute', inset: 0, backgroundColor: colors.black },
   topRow: {
     alignItems: 'flex-end',
     padding: spacing.md,

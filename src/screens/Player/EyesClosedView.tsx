@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Pressable, StatusBar, View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import {
   AppText,
   Glyph,
@@ -23,6 +23,7 @@ import {
 } from '../../../libs/redux';
 import { useServices } from '../../hooks/useServices';
 import { styles } from './EyesClosedView.styles';
+import { TouchSurface } from './TouchSurface';
 
 /** An accidental second touch would skip a bead unnoticed. */
 const MIN_TOUCH_INTERVAL_MS = 600;
@@ -72,6 +73,14 @@ export function EyesClosedView({
     [navigation, onExit],
   );
 
+  // An automatic step counts as a touch, so a tap just after it skips no bead.
+  const isHandsFree = handsFreeBar !== null;
+  useEffect(() => {
+    if (isHandsFree) {
+      lastTouchAt.current = clock.getTimestamp();
+    }
+  }, [clock, isHandsFree, step]);
+
   function runThrottled(action: () => void) {
     const timestamp = clock.getTimestamp();
     // The absolute value keeps touches working after the clock is set back.
@@ -82,14 +91,10 @@ export function EyesClosedView({
   }
 
   const touchSurface = (
-    <Pressable
-      role="button"
-      aria-label="Next"
-      android_disableSound
-      onPress={() =>
+    <TouchSurface
+      onTap={() =>
         runThrottled(() => dispatch(goToNextStep({ isEyesClosed: true })))
       }
-      style={styles.surface}
     />
   );
   return (

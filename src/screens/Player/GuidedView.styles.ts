@@ -2,7 +2,14 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../libs/styles';
 
 export const styles = StyleSheet.create({
-  glow: { top: -140, right: '-35%', left: '-35%', height: 600 },
+  // Drawn small and scaled up, because Android rasterizes an SVG at its layout size.
+  glow: {
+    top: 85,
+    right: '29%',
+    left: '29%',
+    height: 150,
+    transform: [{ scale: 4 }],
+  },
   controls: {
     flexDirection: 'row',
     gap: 10,

@@ -56,12 +56,14 @@ export function GuidedView({
   onOpenOptions,
 }: GuidedViewProps) {
   const dispatch = useAppDispatch();
-  const hasVerses = useAppSelector(state => state.settings.beadScripture);
+  const hasBeadScripture = useAppSelector(
+    state => state.settings.beadScripture,
+  );
   const layout = computePlayerLayout({
     ...useContentSize(),
     fontScale: useTextScale(),
     readingScale: useReadingScale(),
-    hasVerses,
+    hasBeadScripture,
     hasHandsFreeBar: handsFreeBar !== null,
   });
   const advanceStep = () => dispatch(goToNextStep());
@@ -90,7 +92,7 @@ export function GuidedView({
       <ReadingScale>
         <StepTextArea
           layout={layout}
-          hasVerses={hasVerses}
+          hasBeadScripture={hasBeadScripture}
           onTap={advanceStep}
         />
       </ReadingScale>

@@ -18,6 +18,13 @@ export const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     pointerEvents: 'box-none',
   },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    pointerEvents: 'none',
+  },
   track: { flex: 1, height: 2, backgroundColor: colors.raised },
   progress: { flex: 1, transformOrigin: 'left', backgroundColor: colors.gold },
   dimProgress: { backgroundColor: colors.dim },

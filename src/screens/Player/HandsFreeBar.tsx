@@ -45,7 +45,10 @@ export function HandsFreeBar({
   useEffect(() => {
     if (delayMs !== null) {
       const timeout = setTimeout(
-        () => dispatch(goToNextStep({ isEyesClosed })),
+        () =>
+          dispatch(
+            goToNextStep({ isEyesClosed, expectedStepIndex: stepIndex }),
+          ),
         delayMs,
       );
       return () => clearTimeout(timeout);
@@ -55,25 +58,27 @@ export function HandsFreeBar({
   const runningStatus = isPaused ? 'Paused' : 'Hands-free';
   return (
     <View style={styles.bar}>
-      <AppText
-        variant="caption"
-        color={isEyesClosed ? 'dim' : 'muted'}
-        maxScale={MAX_SCALES.constrained}
-      >
-        {hasNextStep ? runningStatus : 'Tap to finish'}
-      </AppText>
-      <View style={styles.track}>
-        {delayMs !== null && !isMotionReduced && (
-          <Animated.View
-            key={stepIndex}
-            style={[
-              styles.progress,
-              isEyesClosed && styles.dimProgress,
-              FILL_ANIMATION,
-              { animationDuration: delayMs },
-            ]}
-          />
-        )}
+      <View style={styles.status}>
+        <AppText
+          variant="caption"
+          color={isEyesClosed ? 'dim' : 'muted'}
+          maxScale={MAX_SCALES.constrained}
+        >
+          {hasNextStep ? runningStatus : 'Tap to finish'}
+        </AppText>
+        <View style={styles.track}>
+          {delayMs !== null && !isMotionReduced && (
+            <Animated.View
+              key={stepIndex}
+              style={[
+                styles.progress,
+                isEyesClosed && styles.dimProgress,
+                FILL_ANIMATION,
+                { animationDuration: delayMs },
+              ]}
+            />
+          )}
+        </View>
       </View>
       <IconButton
         icon={isPaused ? 'play' : 'pause'}

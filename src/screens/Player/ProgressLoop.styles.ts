@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../../libs/styles';
+import { COUNT_LINE_HEIGHT } from './playerLayout';
 
 export const styles = StyleSheet.create({
   container: { alignItems: 'center' },
@@ -14,7 +15,7 @@ export const styles = StyleSheet.create({
   counter: { flex: 1, alignItems: 'center' },
   numbers: { flexDirection: 'row', alignItems: 'baseline' },
   countLine: {
-    height: 28,
+    height: COUNT_LINE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gutter,

@@ -15,13 +15,13 @@ import { styles } from './StepContent.styles';
 
 interface StepContentProps {
   layout: PlayerLayout;
-  hasVerses: boolean;
+  hasBeadScripture: boolean;
   onStepChange(): void;
 }
 
 export function StepContent({
   layout,
-  hasVerses,
+  hasBeadScripture,
   onStepChange,
 }: StepContentProps) {
   const step = useAppSelector(selectCurrentStep);
@@ -52,7 +52,7 @@ export function StepContent({
   }
 
   const meditationCard = <MeditationCard mystery={mystery} />;
-  const beadVerse = hasVerses && verse && (
+  const beadVerse = hasBeadScripture && verse && (
     <BeadVerse verse={verse} decadeVerses={mystery.verses} />
   );
   return (

@@ -12,12 +12,16 @@ const MAX_TAP_DISTANCE = 16;
 
 interface StepTextAreaProps {
   layout: PlayerLayout;
-  hasVerses: boolean;
+  hasBeadScripture: boolean;
   onTap(): void;
 }
 
 /** The scrolling text of the player. A tap calls `onTap`, and a drag never does. */
-export function StepTextArea({ layout, hasVerses, onTap }: StepTextAreaProps) {
+export function StepTextArea({
+  layout,
+  hasBeadScripture,
+  onTap,
+}: StepTextAreaProps) {
   const scrollView = useRef<FadingScrollViewHandle>(null);
   const touchStart = useRef<{ pageX: number; pageY: number }>(null);
   const scrollToTop = useCallback(() => scrollView.current?.scrollToTop(), []);
@@ -56,7 +60,7 @@ export function StepTextArea({ layout, hasVerses, onTap }: StepTextAreaProps) {
       >
         <StepContent
           layout={layout}
-          hasVerses={hasVerses}
+          hasBeadScripture={hasBeadScripture}
           onStepChange={scrollToTop}
         />
       </Pressable>

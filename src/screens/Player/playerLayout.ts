@@ -17,7 +17,7 @@ interface LayoutConstraints {
   height: number;
   fontScale: number;
   readingScale: number;
-  hasVerses: boolean;
+  hasBeadScripture: boolean;
   hasHandsFreeBar: boolean;
 }
 
@@ -27,7 +27,7 @@ const MAX_LOOP_ASPECT_RATIO = 2.5;
 const MIN_HEIGHT_FOR_COUNTS_IN_LOOP = 140;
 const MAX_FONT_SCALE_FOR_COUNTS_IN_LOOP = 1.2;
 const MIN_LOOP_HEIGHT = 92;
-const COUNT_LINE_HEIGHT = 28;
+export const COUNT_LINE_HEIGHT = 28;
 const MIN_WINDOW_SIZE = 88;
 const MAX_WINDOW_SIZE = 220;
 
@@ -36,7 +36,7 @@ const BLOCK_HEIGHTS = {
   meditation: 152,
   titleLine: 34,
   scrollHint: 24,
-  verse: 78,
+  verse: 81,
   hailMary: 240,
   ourFather: 300,
   announcement: 262,
@@ -56,7 +56,7 @@ export function computePlayerLayout({
   height,
   fontScale,
   readingScale,
-  hasVerses,
+  hasBeadScripture,
   hasHandsFreeBar,
 }: LayoutConstraints): PlayerLayout {
   const sharedHeight =
@@ -70,7 +70,7 @@ export function computePlayerLayout({
     (readingScale * REFERENCE_WIDTH) / width,
   );
   const blockScale = readingScale * lineCountScale;
-  const verseHeight = hasVerses ? BLOCK_HEIGHTS.verse : 0;
+  const verseHeight = hasBeadScripture ? BLOCK_HEIGHTS.verse : 0;
   const prayerHeight = Math.max(
     BLOCK_HEIGHTS.ourFather,
     verseHeight + BLOCK_HEIGHTS.hailMary,
