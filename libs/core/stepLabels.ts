@@ -19,6 +19,7 @@ export function getDecadeCaption(decade: number): string {
   }
 }
 
+/** Names what `Step.count` counts in `decade`. */
 export function getCountCaption(decade: number): string {
   return decade === CLOSING_DECADE ? 'Prayer' : 'Hail Mary';
 }

@@ -13,6 +13,13 @@ export const fonts = {
   sansBold: 'Inter-SemiBold',
 } as const;
 
+/** How far the widest glyph of a face extends to the left of its origin, in em. */
+const LEFT_OVERHANGS: Partial<Record<string, number>> = {
+  [fonts.serifItalic]: 0.2,
+  [fonts.serif]: 0.08,
+  [fonts.display]: 0.08,
+};
+
 export const TEXT_SIZE_SCALES: Record<TextSize, number> = {
   small: 0.9,
   standard: 1,
@@ -36,7 +43,13 @@ function defineVariant(
   maxScale: number,
   style: TextStyle = {},
 ) {
-  return { fontSize, lineHeight, maxScale, style: { fontFamily, ...style } };
+  return {
+    fontSize,
+    lineHeight,
+    maxScale,
+    leftOverhang: LEFT_OVERHANGS[fontFamily] ?? 0,
+    style: { fontFamily, ...style },
+  };
 }
 
 // Cormorant's default old-style "1" and "0" resemble "I" and "o".
@@ -45,7 +58,7 @@ const capitals: TextStyle = { textTransform: 'uppercase', letterSpacing: 1.5 };
 
 // prettier-ignore
 export const typography = {
-  display:     defineVariant(fonts.display,     40, 46, MAX_SCALES.constrained, liningNumerals),
+  display:     defineVariant(fonts.display,     40, 48, MAX_SCALES.constrained, liningNumerals),
   heading:     defineVariant(fonts.display,     34, 40, MAX_SCALES.constrained, liningNumerals),
   subheading:  defineVariant(fonts.display,     27, 32, MAX_SCALES.constrained, liningNumerals),
   title:       defineVariant(fonts.display,     22, 26, MAX_SCALES.title, liningNumerals),
@@ -56,7 +69,7 @@ export const typography = {
   meditation:  defineVariant(fonts.serif,       17, 22, MAX_SCALES.reading),
   verseLarge:  defineVariant(fonts.serifItalic, 23, 30, MAX_SCALES.interface),
   verseMedium: defineVariant(fonts.serifItalic, 20, 25, MAX_SCALES.interface),
-  verse:       defineVariant(fonts.serifItalic, 18, 22, MAX_SCALES.reading),
+  verse:       defineVariant(fonts.serifItalic, 18, 23, MAX_SCALES.reading),
   button:      defineVariant(fonts.sansBold,    17, 22, MAX_SCALES.title),
   body:        defineVariant(fonts.sans,        16, 22, MAX_SCALES.interface),
   label:       defineVariant(fonts.sansBold,    13, 18, MAX_SCALES.interface),

@@ -10,7 +10,11 @@ const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View accessibilityRole={TAB_LIST_ROLE} style={styles.items}>
+      <View
+        accessibilityRole={TAB_LIST_ROLE}
+        collapsable={false}
+        style={styles.items}
+      >
         {TABS.map((tab, index) => (
           <TabBarItem
             key={tab.name}

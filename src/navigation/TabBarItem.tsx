@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import {
   AppText,
@@ -9,6 +9,9 @@ import {
 } from '../../libs/components';
 import type { TabDefinition } from './tabs';
 import { styles } from './TabBarItem.styles';
+
+// iOS has no tab trait. VoiceOver calls a button inside a tab bar a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarItemProps {
   tab: TabDefinition;
@@ -24,7 +27,7 @@ export const TabBarItem = memo(function TabBarItemComponent({
   const transitionDuration = useMotionDuration(200);
   return (
     <ScalePressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={tab.name}
       aria-selected={isSelected}
       onPress={() => onSelect(tab.name)}

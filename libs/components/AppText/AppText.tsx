@@ -32,7 +32,14 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const scale = Math.min(useTextScale(), maxScale);
-  const { fontSize, lineHeight, style: variantStyle } = typography[variant];
+  const {
+    fontSize,
+    lineHeight,
+    leftOverhang,
+    style: variantStyle,
+  } = typography[variant];
+  // Native text clips to its box, which would cut a line's first "f" or "J".
+  const leftInset = isCentered ? 0 : leftOverhang * fontSize * scale;
   return (
     <Text
       {...textProps}
@@ -45,6 +52,7 @@ export function AppText({
           lineHeight: isNested ? undefined : lineHeight * scale,
         },
         isCentered && styles.centered,
+        leftInset > 0 && { paddingLeft: leftInset, marginLeft: -leftInset },
         style,
       ]}
     />

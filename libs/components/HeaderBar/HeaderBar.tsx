@@ -15,15 +15,16 @@ export function HeaderBar({ title, leading, trailing }: HeaderBarProps) {
     <View style={styles.bar}>
       <View style={styles.slot}>{leading}</View>
       {title !== undefined && (
-        <AppText
-          role="heading"
-          variant="title"
-          isCentered
-          maxScale={MAX_SCALES.constrained}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.title}>
+          <AppText
+            role="heading"
+            variant="title"
+            isCentered
+            maxScale={MAX_SCALES.constrained}
+          >
+            {title}
+          </AppText>
+        </View>
       )}
       <View style={styles.slot}>{trailing}</View>
     </View>

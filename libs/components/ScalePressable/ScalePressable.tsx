@@ -18,6 +18,7 @@ export function ScalePressable({
   return (
     <Pressable
       role="button"
+      android_disableSound
       {...pressableProps}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

@@ -50,7 +50,12 @@ export function SegmentPicker<Value extends string>({
     transitionDuration: useMotionDuration(200),
   };
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      collapsable={false}
+      aria-label={label}
+      style={styles.track}
+    >
       <Animated.View style={[styles.thumbFrame, thumbStyle]}>
         <View style={styles.thumb} />
       </Animated.View>

@@ -1,18 +1,28 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+// View flattening would otherwise move the children out of the live region.
+const LIVE_REGION_PROPS = {
+  'aria-live': 'polite',
+  collapsable: false,
+} as const;
+
 /**
- * Announces `message` to screen readers whenever it changes. Spread the result
- * on the element that shows it: iOS queues an announcement, and Android reads
- * the element as a live region.
+ * Announces a non-empty `message` to screen readers on mount and on change.
+ * Spread the result on the `View` that shows it. iOS queues each announcement.
+ * Android reads changes from the live region, which may be silent on mount.
  */
 export function useAnnouncement(message: string) {
+  const isFirstMessage = useRef(true);
   useEffect(() => {
-    if (Platform.OS === 'ios') {
+    if (message !== '' && Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, {
         queue: true,
       });
+    } else if (message !== '' && isFirstMessage.current) {
+      AccessibilityInfo.announceForAccessibility(message);
     }
+    isFirstMessage.current = false;
   }, [message]);
-  return { 'aria-live': 'polite' } as const;
+  return LIVE_REGION_PROPS;
 }

@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
-    paddingTop: spacing.md,
+    marginTop: spacing.md,
   },
   actions: {
     flexDirection: 'row',

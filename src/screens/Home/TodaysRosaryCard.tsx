@@ -9,7 +9,7 @@ import {
   useContentSize,
   useTextScale,
 } from '../../../libs/components';
-import { glassColors, MAX_SCALES } from '../../../libs/styles';
+import { glassColors, MAX_SCALES, sizes } from '../../../libs/styles';
 import { RosaryActions } from './RosaryActions';
 import { styles } from './TodaysRosaryCard.styles';
 
@@ -19,14 +19,16 @@ const TINT_OPACITIES = [0.42, 0.1, 0];
 const MAX_WINDOW_SIZE = 172;
 /** The width that the set name and the gutters take from the window, at scale 1. */
 const TITLE_WIDTH = 180;
-/** On a shorter screen, the main button precedes the list to stay in view. */
-const MIN_HEIGHT_FOR_ACTIONS_LAST = 700;
+/** On a shorter phone, the main button precedes the list to stay in view. */
+const MIN_HEIGHT_FOR_ACTIONS_LAST = 750;
 
 export function TodaysRosaryCard({ setId }: { setId: SetId }) {
   const { name, mysteries } = getMysterySet(setId);
   const { width, height } = useContentSize();
   const textScale = useTextScale();
-  const hasActionsFirst = height / textScale < MIN_HEIGHT_FOR_ACTIONS_LAST;
+  const hasActionsFirst =
+    width < sizes.maxContentWidth &&
+    height / textScale < MIN_HEIGHT_FOR_ACTIONS_LAST;
   const actions = <RosaryActions todaysSetId={setId} />;
   const titleScale = Math.min(textScale, MAX_SCALES.constrained);
   const titleWidth = TITLE_WIDTH * titleScale;

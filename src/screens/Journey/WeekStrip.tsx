@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { LocalDate } from '../../../libs/common/types';
-import { AppText, Card, IconButton } from '../../../libs/components';
+import {
+  AppText,
+  Card,
+  IconButton,
+  useAnnouncement,
+} from '../../../libs/components';
 import { getWeekDates } from '../../../libs/core/calendar';
 import { formatDate, formatDateRange } from '../../../libs/core/formatting';
 import {
@@ -55,9 +60,11 @@ export function WeekStrip() {
   const prayedDates = useFocusedSelector(selectPrayedDates);
   const [weeksAgo, setWeeksAgo] = useState(0);
   const dates = getWeekDates(today, weeksAgo);
+  const rangeLabel = formatDateRange(dates[0], dates[dates.length - 1], today);
+  const liveRegionProps = useAnnouncement(weeksAgo === 0 ? '' : rangeLabel);
   return (
     <Card style={styles.card}>
-      <View aria-live="polite" style={styles.row}>
+      <View {...liveRegionProps} style={styles.row}>
         <IconButton
           icon="chevron-back"
           label="Earlier week"
@@ -71,7 +78,7 @@ export function WeekStrip() {
           maxScale={MAX_SCALES.constrained}
           style={styles.range}
         >
-          {formatDateRange(dates[0], dates[dates.length - 1], today)}
+          {rangeLabel}
         </AppText>
         <IconButton
           icon="chevron-forward"
