@@ -41,5 +41,6 @@ export { Section } from './Section/Section';
 export { SegmentPicker } from './SegmentPicker/SegmentPicker';
 export { Sheet } from './Sheet/Sheet';
 export { Statistic } from './Statistic/Statistic';
+export { SwipeToDelete } from './SwipeToDelete/SwipeToDelete';
 export { SwitchRow } from './SwitchRow/SwitchRow';
 export { TextButton } from './TextButton/TextButton';

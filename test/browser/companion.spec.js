@@ -34,6 +34,28 @@ test('a canceled swipe closes the row', async ({ page }) => {
   await expect(page.getByTestId('history-row')).toHaveCount(7);
 });
 
+test('ten years of history scroll to the oldest row with few rows mounted', async ({
+  page,
+}) => {
+  await openApp(page, { sample: 'ten-years' });
+  await clickTab(page, 'Journey');
+  await page
+    .getByTestId('history-list')
+    .evaluate(list => (list.scrollTop = list.scrollHeight));
+  await expect(page.getByText('January 6, 2017')).toBeInViewport();
+  expect(await page.getByTestId('history-row').count()).toBeLessThan(60);
+});
+
+test('a history row has the height that useHistoryItemLayout assumes', async ({
+  page,
+}) => {
+  await openApp(page, { sample: 'week' });
+  await clickTab(page, 'Journey');
+  const first = await page.getByTestId('history-row').nth(0).boundingBox();
+  const second = await page.getByTestId('history-row').nth(1).boundingBox();
+  expect(second.y - first.y).toBe(61);
+});
+
 test('the reminder switch and time survive a reload', async ({ page }) => {
   await openApp(page);
   await clickButton(page, 'Settings');

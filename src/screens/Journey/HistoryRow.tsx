@@ -1,16 +1,14 @@
-import { memo, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { getMysterySet } from '../../../libs/common/content';
 import type { CompletedSession } from '../../../libs/common/types';
 import {
   AppText,
   ConfirmDialog,
   EmblemDisc,
-  Glyph,
   Row,
+  RowGroupItem,
+  SwipeToDelete,
 } from '../../../libs/components';
 import {
   formatDate,
@@ -23,32 +21,26 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../../libs/redux';
-import { styles } from './HistoryRow.styles';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-const renderDeleteIndicator = () => (
-  <View style={styles.deleteIndicator}>
-    <Glyph name="trash" color="onGold" />
-  </View>
-);
+interface HistoryRowProps {
+  session: CompletedSession;
+  isFirst: boolean;
+  isLast: boolean;
+}
 
 export const HistoryRow = memo(function HistoryRowComponent({
   session,
-}: {
-  session: CompletedSession;
-}) {
+  isFirst,
+  isLast,
+}: HistoryRowProps) {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const swipeable = useRef<SwipeableMethods>(null);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const setName = getMysterySet(session.setId).name;
   const openDialog = () => setIsDialogOpen(true);
-
-  function closeDialog() {
-    setIsDialogOpen(false);
-    swipeable.current?.close();
-  }
+  const closeDialog = () => setIsDialogOpen(false);
 
   function confirmDeletion() {
     closeDialog();
@@ -56,19 +48,13 @@ export const HistoryRow = memo(function HistoryRowComponent({
   }
 
   return (
-    <>
-      <Swipeable
-        ref={swipeable}
-        overshootRight={false}
-        renderRightActions={renderDeleteIndicator}
-        onSwipeableWillOpen={openDialog}
-      >
+    <RowGroupItem isFirst={isFirst} isLast={isLast}>
+      <SwipeToDelete onSwipe={openDialog}>
         <View
           testID="history-row"
           accessible
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={openDialog}
-          style={styles.row}
         >
           <Row
             leading={<EmblemDisc setId={session.setId} />}
@@ -81,7 +67,7 @@ export const HistoryRow = memo(function HistoryRowComponent({
             }
           />
         </View>
-      </Swipeable>
+      </SwipeToDelete>
       {isDialogOpen && (
         <ConfirmDialog
           title="Delete this Rosary?"
@@ -91,6 +77,6 @@ export const HistoryRow = memo(function HistoryRowComponent({
           onCancel={closeDialog}
         />
       )}
-    </>
+    </RowGroupItem>
   );
 });

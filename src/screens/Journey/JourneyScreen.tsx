@@ -1,29 +1,28 @@
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import type { CompletedSession } from '../../../libs/common/types';
-import {
-  AppText,
-  RowGroupItem,
-  Screen,
-  ScreenTitle,
-} from '../../../libs/components';
+import { AppText, Screen, ScreenTitle } from '../../../libs/components';
 import { selectCompletedSessions } from '../../../libs/redux';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { EmptyHistory } from './EmptyHistory';
 import { HistoryRow } from './HistoryRow';
 import { JourneyStatistics } from './JourneyStatistics';
+import { useHistoryItemLayout } from './useHistoryItemLayout';
 import { WeekStrip } from './WeekStrip';
 import { styles } from './JourneyScreen.styles';
 
 export function JourneyScreen() {
   const sessions = useFocusedSelector(selectCompletedSessions);
+  const getItemLayout = useHistoryItemLayout();
 
   const renderItem = ({
     item,
     index,
   }: ListRenderItemInfo<CompletedSession>) => (
-    <RowGroupItem isFirst={index === 0} isLast={index === sessions.length - 1}>
-      <HistoryRow session={item} />
-    </RowGroupItem>
+    <HistoryRow
+      session={item}
+      isFirst={index === 0}
+      isLast={index === sessions.length - 1}
+    />
   );
 
   return (
@@ -32,6 +31,7 @@ export function JourneyScreen() {
         testID="history-list"
         data={sessions}
         renderItem={renderItem}
+        getItemLayout={getItemLayout}
         initialNumToRender={7}
         maxToRenderPerBatch={5}
         windowSize={3}
