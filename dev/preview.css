@@ -52,6 +52,6 @@ div:not([role]) {
 }
 
 /* Hides an inactive tab and keeps its layout, as react-native-screens does on a phone. */
-[style*='z-index: -1'] {
+[aria-hidden='true'][style*='z-index: -1'] {
   content-visibility: hidden;
 }
