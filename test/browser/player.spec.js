@@ -60,6 +60,19 @@ test('the discard dialog takes focus', async ({ page }) => {
   ).toHaveCount(1);
 });
 
+test('hands-free scrolls to the end of a long prayer before it moves on', async ({
+  page,
+}) => {
+  await clickButton(page, 'Next');
+  await clickButton(page, 'Options');
+  await page.getByRole('switch', { name: 'Hands-free' }).click();
+  await page.getByRole('radio', { name: 'Brisk' }).click();
+  await clickButton(page, 'Dismiss');
+  const lastParagraph = page.getByText('and life everlasting. Amen.');
+  await expect(lastParagraph).not.toBeInViewport({ ratio: 0.99 });
+  await expect(lastParagraph).toBeInViewport({ ratio: 0.99, timeout: 40000 });
+});
+
 test.describe('long text on a touch screen', () => {
   test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
 

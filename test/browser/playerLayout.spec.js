@@ -63,13 +63,13 @@ for (const { name } of mysterySets) {
     await expectStableLayoutOnEachStep(page);
   });
 
-  test(`${name}: each Our Father and Hail Mary fits without scrolling`, async ({
+  test(`${name}: each announcement, Our Father and Hail Mary fits without scrolling`, async ({
     page,
   }) => {
     await page.setViewportSize(PHONE_SAFE_AREA);
     await startWithFatima(page, name);
     await visitEachStep(page, async label => {
-      if (/Our Father|Hail Mary/.test(label)) {
+      if (/Mystery|Our Father|Hail Mary/.test(label)) {
         const overflow = await page
           .getByTestId('step-scroll')
           .evaluate(element => element.scrollHeight - element.clientHeight);

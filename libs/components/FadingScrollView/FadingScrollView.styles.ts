@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+export const HINT_HEIGHT = 44;
+
 export const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { flexGrow: 1 },
@@ -8,7 +10,7 @@ export const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    height: 44,
+    height: HINT_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',
     pointerEvents: 'none',

@@ -6,10 +6,11 @@ import {
   type Ref,
 } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../../styles';
 import { Glyph } from '../Glyph/Glyph';
 import { Gradient } from '../Gradient/Gradient';
-import { styles } from './FadingScrollView.styles';
+import { HINT_HEIGHT, styles } from './FadingScrollView.styles';
 
 const FADE_OPACITIES = [0, 0.85, 1];
 /** Overflow up to this height is only padding. */
@@ -17,6 +18,8 @@ const OVERFLOW_TOLERANCE = 8;
 
 export interface FadingScrollViewHandle {
   scrollToTop(): void;
+  /** Scrolls down to center `y`, but no further than needed to show `maxY`. */
+  scrollDownTo(y: number, maxY: number): void;
 }
 
 interface FadingScrollViewProps {
@@ -31,6 +34,7 @@ export function FadingScrollView({
   ref,
   testID,
 }: FadingScrollViewProps) {
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const metrics = useRef({
     contentHeight: 0,
@@ -47,8 +51,21 @@ export function FadingScrollView({
           scrollView.current?.scrollTo({ y: 0, animated: false });
         }
       },
+      scrollDownTo(y, maxY) {
+        const { viewportHeight, offset } = metrics.current;
+        const targetOffset = Math.min(
+          y - viewportHeight / 2,
+          maxY + HINT_HEIGHT - viewportHeight,
+        );
+        if (targetOffset > offset) {
+          scrollView.current?.scrollTo({
+            y: targetOffset,
+            animated: !isMotionReduced,
+          });
+        }
+      },
     }),
-    [],
+    [isMotionReduced],
   );
 
   function updateMetrics(changes: Partial<typeof metrics.current>) {

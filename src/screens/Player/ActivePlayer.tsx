@@ -31,13 +31,13 @@ export function ActivePlayer({
   const isVisible = useIsFocused() && isForeground;
   useStepTimer(isVisible);
 
+  const isSuspended =
+    !isVisible || isSheetOpen || isDiscardDialogOpen || hasSaveError;
   const handsFreeBar =
     handsFree === 'off' ? null : (
       <HandsFreeBar
         isPaused={handsFree === 'paused'}
-        isSuspended={
-          !isVisible || isSheetOpen || isDiscardDialogOpen || hasSaveError
-        }
+        isSuspended={isSuspended}
         isEyesClosed={isEyesClosed}
         onPausedChange={isPaused =>
           setHandsFree(isPaused ? 'paused' : 'playing')
@@ -56,6 +56,7 @@ export function ActivePlayer({
       ) : (
         <GuidedView
           setId={setId}
+          isAutoScrolling={handsFree === 'playing' && !isSuspended}
           handsFreeBar={handsFreeBar}
           onClose={onClose}
           onOpenOptions={openSheet}

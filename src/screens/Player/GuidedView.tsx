@@ -45,6 +45,7 @@ function BackStepButton() {
 interface GuidedViewProps {
   setId: SetId;
   handsFreeBar: ReactNode;
+  isAutoScrolling: boolean;
   onClose(): void;
   onOpenOptions(): void;
 }
@@ -52,6 +53,7 @@ interface GuidedViewProps {
 export function GuidedView({
   setId,
   handsFreeBar,
+  isAutoScrolling,
   onClose,
   onOpenOptions,
 }: GuidedViewProps) {
@@ -93,6 +95,7 @@ export function GuidedView({
         <StepTextArea
           layout={layout}
           hasBeadScripture={hasBeadScripture}
+          isAutoScrolling={isAutoScrolling}
           onTap={advanceStep}
         />
       </ReadingScale>

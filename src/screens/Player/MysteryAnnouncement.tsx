@@ -1,26 +1,38 @@
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import type { Mystery } from '../../../libs/common/types';
 import { AppText, Chip, RoseWindow } from '../../../libs/components';
 import { formatMysteryOrdinal } from '../../../libs/core/steps';
 import { MAX_SCALES } from '../../../libs/styles';
 import { styles } from './MysteryAnnouncement.styles';
+import { MIN_WINDOW_SIZE } from './playerLayout';
 
 /** A longer title uses smaller type to stay on one line. */
 const MAX_HEADING_LENGTH = 23;
+/** Longer chip labels wrap, and the window gives up the height of the second row. */
+const MAX_CHIP_ROW_LENGTH = 36;
+const CHIP_ROW_HEIGHT = 40;
+
+interface MysteryAnnouncementProps extends Pick<ViewProps, 'onLayout'> {
+  mystery: Mystery;
+  windowSize: number;
+}
 
 export function MysteryAnnouncement({
   mystery,
   windowSize,
-}: {
-  mystery: Mystery;
-  windowSize: number;
-}) {
+  onLayout,
+}: MysteryAnnouncementProps) {
+  const hasTwoChipRows =
+    mystery.scriptureRef.length + mystery.fruit.length > MAX_CHIP_ROW_LENGTH;
   return (
-    <View style={styles.container}>
+    <View onLayout={onLayout} style={styles.container}>
       <RoseWindow
         setId={mystery.setId}
         mysteryId={mystery.id}
-        size={windowSize}
+        size={Math.max(
+          MIN_WINDOW_SIZE,
+          windowSize - (hasTwoChipRows ? CHIP_ROW_HEIGHT : 0),
+        )}
       />
       <View style={styles.titles}>
         <AppText

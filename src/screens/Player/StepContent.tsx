@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { AppText } from '../../../libs/components';
 import {
   selectCurrentStep,
@@ -17,12 +17,14 @@ interface StepContentProps {
   layout: PlayerLayout;
   hasBeadScripture: boolean;
   onStepChange(): void;
+  onPrayerLayout: ViewProps['onLayout'];
 }
 
 export function StepContent({
   layout,
   hasBeadScripture,
   onStepChange,
+  onPrayerLayout,
 }: StepContentProps) {
   const step = useAppSelector(selectCurrentStep);
   const isOnFirstStep = useAppSelector(selectIsOnFirstStep);
@@ -38,7 +40,12 @@ export function StepContent({
   if (!mystery) {
     return (
       <View style={styles.standalonePrayer}>
-        <StepPrayer title={title} text={text} intention={intention} />
+        <StepPrayer
+          title={title}
+          text={text}
+          intention={intention}
+          onLayout={onPrayerLayout}
+        />
         {isOnFirstStep && (
           <AppText variant="caption" color="muted" isCentered>
             Tap the prayer to move on.
@@ -48,7 +55,13 @@ export function StepContent({
     );
   }
   if (step.kind === 'announcement') {
-    return <MysteryAnnouncement mystery={mystery} windowSize={windowSize} />;
+    return (
+      <MysteryAnnouncement
+        mystery={mystery}
+        windowSize={windowSize}
+        onLayout={onPrayerLayout}
+      />
+    );
   }
 
   const meditationCard = <MeditationCard mystery={mystery} />;
@@ -62,7 +75,12 @@ export function StepContent({
       {textOrder === 'meditation-first' && meditationCard}
       {textOrder === 'verse-first' && <MysteryTitleLine mystery={mystery} />}
       {textOrder !== 'prayer-first' && beadVerse}
-      <StepPrayer title={title} text={text} hasTopMargin={!beadVerse} />
+      <StepPrayer
+        title={title}
+        text={text}
+        hasTopMargin={!beadVerse}
+        onLayout={onPrayerLayout}
+      />
       {textOrder === 'prayer-first' && beadVerse}
       {textOrder !== 'meditation-first' && meditationCard}
     </View>

@@ -1,9 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { AppText, Divider, PrayerText } from '../../../libs/components';
 import { styles } from './StepPrayer.styles';
 
-interface StepPrayerProps {
+interface StepPrayerProps extends Pick<ViewProps, 'onLayout'> {
   title: string;
   text: string;
   intention?: string;
@@ -15,9 +15,13 @@ export const StepPrayer = memo(function StepPrayerComponent({
   text,
   intention,
   hasTopMargin,
+  onLayout,
 }: StepPrayerProps) {
   return (
-    <View style={[styles.container, hasTopMargin && styles.topMargin]}>
+    <View
+      onLayout={onLayout}
+      style={[styles.container, hasTopMargin && styles.topMargin]}
+    >
       <Divider>
         <AppText
           testID="step-title"

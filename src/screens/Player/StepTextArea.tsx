@@ -1,10 +1,15 @@
 import { useCallback, useRef } from 'react';
-import { Pressable, type GestureResponderEvent } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {
   FadingScrollView,
   type FadingScrollViewHandle,
 } from '../../../libs/components';
 import type { PlayerLayout } from './playerLayout';
+import { ReadingProgress } from './ReadingProgress';
 import { StepContent } from './StepContent';
 import { styles } from './StepTextArea.styles';
 
@@ -13,6 +18,8 @@ const MAX_TAP_DISTANCE = 16;
 interface StepTextAreaProps {
   layout: PlayerLayout;
   hasBeadScripture: boolean;
+  /** Keeps the line being prayed in view, at the hands-free pace. */
+  isAutoScrolling: boolean;
   onTap(): void;
 }
 
@@ -20,11 +27,26 @@ interface StepTextAreaProps {
 export function StepTextArea({
   layout,
   hasBeadScripture,
+  isAutoScrolling,
   onTap,
 }: StepTextAreaProps) {
   const scrollView = useRef<FadingScrollViewHandle>(null);
   const touchStart = useRef<{ pageX: number; pageY: number }>(null);
   const scrollToTop = useCallback(() => scrollView.current?.scrollToTop(), []);
+
+  const prayerBottom = useRef(0);
+  const recordPrayerLayout = useCallback(
+    ({ nativeEvent }: LayoutChangeEvent) => {
+      prayerBottom.current = nativeEvent.layout.y + nativeEvent.layout.height;
+    },
+    [],
+  );
+  const scrollToFraction = useCallback((fraction: number) => {
+    scrollView.current?.scrollDownTo(
+      prayerBottom.current * fraction,
+      prayerBottom.current,
+    );
+  }, []);
 
   function handlePressIn({
     nativeEvent: { pageX, pageY },
@@ -62,8 +84,10 @@ export function StepTextArea({
           layout={layout}
           hasBeadScripture={hasBeadScripture}
           onStepChange={scrollToTop}
+          onPrayerLayout={recordPrayerLayout}
         />
       </Pressable>
+      {isAutoScrolling && <ReadingProgress onProgress={scrollToFraction} />}
     </FadingScrollView>
   );
 }

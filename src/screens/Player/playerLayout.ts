@@ -28,7 +28,7 @@ const MIN_HEIGHT_FOR_COUNTS_IN_LOOP = 140;
 const MAX_FONT_SCALE_FOR_COUNTS_IN_LOOP = 1.2;
 const MIN_LOOP_HEIGHT = 92;
 export const COUNT_LINE_HEIGHT = 28;
-const MIN_WINDOW_SIZE = 88;
+export const MIN_WINDOW_SIZE = 88;
 const MAX_WINDOW_SIZE = 220;
 
 /** The tallest that each block gets at reading scale 1 and `REFERENCE_WIDTH`. */
@@ -39,7 +39,7 @@ const BLOCK_HEIGHTS = {
   verse: 81,
   hailMary: 240,
   ourFather: 300,
-  announcement: 262,
+  announcement: 272,
 };
 const REFERENCE_WIDTH = 390;
 
