@@ -9,7 +9,7 @@ export {
 export { Banner } from './Banner/Banner';
 export { BeadChain } from './BeadLoop/BeadChain';
 export { BeadLoop } from './BeadLoop/BeadLoop';
-export { computeLoopLayout } from './BeadLoop/geometry';
+export { computeLoopLayout, type LoopLayout } from './BeadLoop/geometry';
 export { Button } from './Button/Button';
 export { Card } from './Card/Card';
 export { Chip } from './Chip/Chip';

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { Path } from 'react-native-svg';
 import {
@@ -23,7 +24,7 @@ test('a press renders only the bead that changed', async () => {
   expect(paths.map(props => props.testID)).toEqual(['smallBead-lit']);
 });
 
-test('a press renders no text but the count, in the player or behind it', async () => {
+test('a press updates the count and renders no Text, in the player or behind it', async () => {
   await launchIntoPlayer(STEP_INDEXES.firstHailMary);
   await pressButton('Close');
   for (const tabName of ['Rosary', 'Prayers', 'Journey', 'Home']) {
@@ -34,9 +35,6 @@ test('a press renders no text but the count, in the player or behind it', async 
 
   const texts = await captureRendersOfPress(Text);
 
-  expect(texts.map(props => props.children)).toEqual([
-    2,
-    ' of 10',
-    'Hail Mary',
-  ]);
+  expect(texts).toEqual([]);
+  expect(screen.getByTestId('prayer-count')).toHaveTextContent(/^2 of 10/);
 });

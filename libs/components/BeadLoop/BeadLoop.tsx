@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { BeadChain } from './BeadChain';
 import type { LoopLayout } from './geometry';
 import { NodeHighlight } from './NodeHighlight';
@@ -9,7 +8,7 @@ interface BeadLoopProps {
   nodeIndex: number;
 }
 
-/** The rosary, gold before `nodeIndex` and highlighted at it. */
+/** The rosary, gold before `nodeIndex` and highlighted at it. Give it its own parent `View`. */
 export function BeadLoop({ layout, nodeIndex }: BeadLoopProps) {
   // Two highlights alternate, so that a step change mounts no view: one moves
   // to the new node while the other fades out on the previous node.
@@ -27,7 +26,7 @@ export function BeadLoop({ layout, nodeIndex }: BeadLoopProps) {
     );
   }
   return (
-    <View>
+    <>
       <BeadChain layout={layout} litCount={nodeIndex} />
       {highlights.map((item, index) => (
         <NodeHighlight
@@ -36,6 +35,6 @@ export function BeadLoop({ layout, nodeIndex }: BeadLoopProps) {
           isCurrent={item.isCurrent}
         />
       ))}
-    </View>
+    </>
   );
 }

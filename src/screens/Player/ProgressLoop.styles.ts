@@ -12,17 +12,10 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: 28,
   },
-  counter: { flex: 1, alignItems: 'center' },
-  numbers: { flexDirection: 'row', alignItems: 'baseline' },
   countLine: {
     height: COUNT_LINE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gutter,
-  },
-  inlineCounter: {
-    flexDirection: 'row-reverse',
-    alignItems: 'baseline',
-    gap: 6,
   },
 });

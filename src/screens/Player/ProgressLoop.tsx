@@ -1,61 +1,43 @@
-import { memo, useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
-  AppText,
   BeadLoop,
   computeLoopLayout,
   useAnnouncement,
+  type LoopLayout,
 } from '../../../libs/components';
-import { DECADE_COUNT } from '../../../libs/core/beads';
-import {
-  formatPosition,
-  getCountCaption,
-  getDecadeCaption,
-} from '../../../libs/core/stepLabels';
+import { formatPosition } from '../../../libs/core/stepLabels';
 import { selectCurrentStep, useAppSelector } from '../../../libs/redux';
-import { MAX_SCALES } from '../../../libs/styles';
 import type { PlayerLayout } from './playerLayout';
+import { StepCounters } from './StepCounters';
 import { styles } from './ProgressLoop.styles';
 
-interface CounterProps {
-  testID: string;
-  value: number;
-  total?: number;
-  caption: string;
-  isInline: boolean;
-}
+// Each part selects its own value, so a press renders no view around it.
 
-const Counter = memo(function CounterComponent({
-  testID,
-  value,
-  total,
-  caption,
-  isInline,
-}: CounterProps) {
-  const maxScale = isInline ? MAX_SCALES.constrained : 1;
+function PositionLabel({ children }: { children: ReactNode }) {
+  const step = useAppSelector(selectCurrentStep);
+  const label = step ? formatPosition(step) : '';
+  const liveRegionProps = useAnnouncement(label);
   return (
     <View
-      testID={testID}
-      style={isInline ? styles.inlineCounter : styles.counter}
+      testID="bead-loop"
+      accessible
+      role="img"
+      aria-label={label}
+      {...liveRegionProps}
+      style={styles.container}
     >
-      <View style={styles.numbers}>
-        <AppText variant={isInline ? 'numeral' : 'display'} maxScale={maxScale}>
-          {value}
-        </AppText>
-        {total !== undefined && (
-          <AppText
-            variant="numeral"
-            color="muted"
-            maxScale={maxScale}
-          >{` of ${total}`}</AppText>
-        )}
-      </View>
-      <AppText variant="countLabel" color="muted" maxScale={maxScale}>
-        {caption}
-      </AppText>
+      {children}
     </View>
   );
-});
+}
+
+function CurrentBeadLoop({ layout }: { layout: LoopLayout }) {
+  const nodeIndex = useAppSelector(
+    state => selectCurrentStep(state)?.nodeIndex ?? 0,
+  );
+  return <BeadLoop layout={layout} nodeIndex={nodeIndex} />;
+}
 
 /** The bead loop and both counts, as one accessible element. */
 export function ProgressLoop({ layout }: { layout: PlayerLayout }) {
@@ -64,22 +46,11 @@ export function ProgressLoop({ layout }: { layout: PlayerLayout }) {
     () => computeLoopLayout(loopWidth, loopHeight),
     [loopWidth, loopHeight],
   );
-  const step = useAppSelector(selectCurrentStep);
-  const positionLabel = step ? formatPosition(step) : '';
-  const liveRegionProps = useAnnouncement(positionLabel);
-  if (!step) {
-    return null;
-  }
   return (
-    <View
-      testID="bead-loop"
-      accessible
-      role="img"
-      aria-label={positionLabel}
-      {...liveRegionProps}
-      style={styles.container}
-    >
-      <BeadLoop layout={loopLayout} nodeIndex={step.nodeIndex} />
+    <PositionLabel>
+      <View>
+        <CurrentBeadLoop layout={loopLayout} />
+      </View>
       <View
         style={
           hasCountsInLoop
@@ -87,21 +58,8 @@ export function ProgressLoop({ layout }: { layout: PlayerLayout }) {
             : styles.countLine
         }
       >
-        <Counter
-          testID="decade-count"
-          value={step.decade}
-          total={step.mystery && DECADE_COUNT}
-          caption={getDecadeCaption(step.decade)}
-          isInline={!hasCountsInLoop}
-        />
-        <Counter
-          testID="prayer-count"
-          value={step.count}
-          total={step.countTotal}
-          caption={getCountCaption(step.decade)}
-          isInline={!hasCountsInLoop}
-        />
+        <StepCounters isInline={!hasCountsInLoop} />
       </View>
-    </View>
+    </PositionLabel>
   );
 }
