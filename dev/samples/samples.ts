@@ -27,7 +27,7 @@ const SAMPLE_SHAPES = {
   },
   'ten-years': { dayCount: 3653, rosariesPerDay: 1, hasDailyLog: true },
   'fifty-years': { dayCount: 18263, rosariesPerDay: 4 },
-  corrupt: { dayCount: 300, rosariesPerDay: 1 },
+  corrupt: { dayCount: 550, rosariesPerDay: 1 },
   'newer-format': { dayCount: 7, rosariesPerDay: 1 },
 } satisfies Record<string, SampleShape>;
 

@@ -3,7 +3,7 @@ import type { PrayerLog, RosarySession, Settings } from '../common/types';
 
 /** Stored in every row. docs/architecture.md describes the format. */
 export const FORMAT_VERSION = 1;
-export const MAX_PAGE_RECORDS = 250;
+export const MAX_PAGE_RECORDS = 500;
 export const HEAD_KEY = 'head';
 
 /** A completed or abandoned session, or a prayer log. */

@@ -8,6 +8,8 @@ import type { HistoryRecord } from './format';
 
 export type UnknownObject = Record<string, unknown>;
 
+/** Dates that match `LOCAL_DATE_PATTERN` but may not exist. */
+const SHORT_MONTH_END_PATTERN = /-(02-(29|30)|(0[2469]|11)-31)$/;
 const LOCAL_DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 export function isObject(value: unknown): value is UnknownObject {
@@ -31,8 +33,8 @@ function isLocalDate(value: unknown): boolean {
   if (!isString(value) || !LOCAL_DATE_PATTERN.test(value)) {
     return false;
   }
-  // Days 1 to 28 exist in every month, so most dates need no parsing.
-  return value.slice(8) <= '28' || isValid(parseISO(value));
+  // Parsing every record's date would slow the launch.
+  return !SHORT_MONTH_END_PATTERN.test(value) || isValid(parseISO(value));
 }
 
 export const SETTING_VALIDATORS: Record<
